@@ -27,6 +27,8 @@ func newRootCommand() *cli.Command {
 		Usage: "Run the Tercio server and its staff commands",
 		Commands: []*cli.Command{
 			newServeCommand(),
+			newCatalogueCommand(),
+			newPricesCommand(),
 		},
 	}
 }

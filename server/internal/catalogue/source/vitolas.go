@@ -1,0 +1,27 @@
+package source
+
+import (
+	"tercio/server/internal/apigen"
+	"tercio/server/internal/catalogue/csvtable"
+	"tercio/server/internal/catalogue/slug"
+)
+
+func (b *builder) readVitolas() {
+	table := b.readTable("vitolas.csv", csvtable.Schema{
+		Required: []string{"factory_name", "common_name", "ring_gauge", "length_mm", "shape"},
+		Optional: []string{"source_ids"},
+	})
+	b.vitolas = csvtable.NewIndex[apigen.FactoryVitola](table)
+	b.file.Vitolas = make([]apigen.FactoryVitola, len(table.Rows))
+	for index, row := range table.Rows {
+		vitola := apigen.FactoryVitola{
+			FactoryName: getShortText(row, "factory_name"),
+			CommonName:  getShortText(row, "common_name"),
+			RingGauge:   row.GetInt("ring_gauge", ringGaugeRange),
+			LengthMm:    row.GetInt("length_mm", lengthMmRange),
+			Format:      csvtable.GetEnum(row, "shape", shapes),
+		}
+		b.vitolas.Add(row, "factory_name", slug.FromName(vitola.FactoryName), vitola)
+		b.file.Vitolas[index] = vitola
+	}
+}

@@ -1,0 +1,80 @@
+// Package sourcefile reads the text files that catalogue editors maintain, and collects their
+// errors by position.
+package sourcefile
+
+import (
+	"cmp"
+	"fmt"
+	"slices"
+	"strings"
+	"unicode/utf8"
+)
+
+// Position locates an error. Line and Column start at 1, and are 0 for an error of the whole
+// file. Column counts cells in a CSV file and characters in any other file.
+type Position struct {
+	File   string
+	Line   int
+	Column int
+}
+
+// FindPosition converts a byte offset in text to a Position.
+func FindPosition(file, text string, offset int) Position {
+	prefix := text[:offset]
+	lineStart := strings.LastIndexByte(prefix, '\n') + 1
+	return Position{
+		File:   file,
+		Line:   strings.Count(prefix, "\n") + 1,
+		Column: utf8.RuneCountInString(prefix[lineStart:]) + 1,
+	}
+}
+
+func (p Position) String() string {
+	if p.Line == 0 {
+		return p.File
+	}
+	return fmt.Sprintf("%s:%d:%d", p.File, p.Line, p.Column)
+}
+
+// ErrorList collects errors, so that one run reports all of them. The zero value is empty.
+type ErrorList struct {
+	entries []errorEntry
+}
+
+type errorEntry struct {
+	Position
+	message string
+}
+
+// Addf records an error at position.
+func (l *ErrorList) Addf(position Position, format string, args ...any) {
+	l.entries = append(l.entries, errorEntry{position, fmt.Sprintf(format, args...)})
+}
+
+// Messages returns one "file:line:column: message" string per error, in file order.
+func (l *ErrorList) Messages() []string {
+	entries := slices.SortedStableFunc(slices.Values(l.entries), func(a, b errorEntry) int {
+		return cmp.Or(cmp.Compare(a.File, b.File), a.Line-b.Line, a.Column-b.Column)
+	})
+	var messages []string
+	for _, entry := range entries {
+		messages = append(messages, fmt.Sprintf("%s: %s", entry.Position, entry.message))
+	}
+	return messages
+}
+
+// Err returns the list as an error, or nil if it is empty.
+func (l *ErrorList) Err() error {
+	if len(l.entries) == 0 {
+		return nil
+	}
+	return l
+}
+
+func (l *ErrorList) Error() string {
+	heading := fmt.Sprintf("%d errors", len(l.entries))
+	if len(l.entries) == 1 {
+		heading = "1 error"
+	}
+	return heading + "\n" + strings.Join(l.Messages(), "\n")
+}

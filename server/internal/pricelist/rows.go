@@ -1,0 +1,54 @@
+package pricelist
+
+import (
+	"regexp"
+	"strings"
+)
+
+// A row whose name wraps has its code on one line, the name on two, and then the pack
+// with the prices.
+const maxWrappedLineCount = 4
+
+var (
+	codeLinePattern = regexp.MustCompile(`^\d+$`)
+	rowStartPattern = regexp.MustCompile(`^\d+ `)
+	rowEndPattern   = regexp.MustCompile(`,\d\d$`)
+)
+
+// splitRows returns the text of each table row of a page as one line, without the page header.
+func splitRows(page string) []string {
+	page = columnHeaderPattern.ReplaceAllString(page, "")
+	page = dateHeaderPattern.ReplaceAllString(page, "")
+	var lines []string
+	for line := range strings.Lines(page) {
+		if words := strings.Fields(line); len(words) > 0 {
+			lines = append(lines, strings.Join(words, " "))
+		}
+	}
+
+	var rows []string
+	for len(lines) > 0 {
+		lineCount := countRowLines(lines)
+		rows = append(rows, strings.Join(lines[:lineCount], " "))
+		lines = lines[lineCount:]
+	}
+	return rows
+}
+
+// countRowLines returns the number of lines of the row that starts at lines[0]. An incomplete row
+// ends before the next complete one, so that it never takes that row's price.
+func countRowLines(lines []string) int {
+	if !codeLinePattern.MatchString(lines[0]) {
+		return 1
+	}
+	for index := 1; index < min(len(lines), maxWrappedLineCount); index++ {
+		if !rowEndPattern.MatchString(lines[index]) {
+			continue
+		}
+		if rowStartPattern.MatchString(lines[index]) {
+			return index
+		}
+		return index + 1
+	}
+	return 1
+}
