@@ -102,6 +102,11 @@ paths:
       summary: Queue an e-mail with a password reset link
       description: 503 with `password_reset_unavailable` when the server has no `SMTP_URL`.
       security: []
+      parameters:
+        - name: Accept-Language
+          in: header
+          description: Selects the language of the e-mail, English or Italian.
+          schema: { type: string }
       requestBody:
         required: true
         content:
@@ -231,7 +236,9 @@ paths:
     get:
       operationId: getChatMessages
       summary: List chat messages, oldest first
-      description: Without `since`, the latest 100, or the 100 preceding the message id in `before`.
+      description: |
+        Without `since`, the latest 100, or the 100 preceding the message id in `before`.
+        Polling continues from the `cursor` of a response to a request without `before`.
       parameters:
         - $ref: '#/components/parameters/Since'
         - name: before
@@ -290,7 +297,7 @@ components:
   headers:
     ETag:
       required: true
-      description: Opaque version of the user's whole archive.
+      description: Opaque version of the archive. On a page with `hasMore` it is already stale.
       schema: { type: string }
 
   responses:
@@ -407,6 +414,8 @@ components:
           maxItems: 60
           description: Flavour ids. Unknown ids are kept, so that a newer app can add some.
           items: { type: string, pattern: '^[a-zA-Z]{1,40}$' }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: false
     Tasting:
       type: object
       required:
@@ -465,8 +474,17 @@ components:
         strength: { type: integer, minimum: 1, maximum: 5, nullable: true, default: null }
         draw: { type: string, enum: [tight, good, loose, null], nullable: true, default: null }
         burn: { type: string, enum: [even, wavy, uneven, null], nullable: true, default: null }
-        pairing: { type: string, maxLength: 80, default: '' }
-        isFavourite: { type: boolean, default: false }
+        pairing:
+          type: string
+          maxLength: 80
+          default: ''
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: false
+        isFavourite:
+          type: boolean
+          default: false
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: false
         createdAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
         deleted: { type: boolean }
@@ -478,20 +496,42 @@ components:
         list: { type: string, enum: [toTry, humidor] }
         catalogueCigarId: { type: string, maxLength: 160, nullable: true }
         label: { type: string, minLength: 1, maxLength: 80 }
-        brand: { type: string, maxLength: 80, default: '' }
+        brand:
+          type: string
+          maxLength: 80
+          default: ''
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: false
         quantity: { type: integer, minimum: 0, maximum: 9999 }
         addedOn: { type: string, format: date }
         priceCents: { type: integer, minimum: 0, maximum: 999999999, nullable: true, default: null }
-        currency: { type: string, pattern: '^[A-Z]{3}$', default: EUR }
-        notes: { type: string, maxLength: 5000, default: '' }
+        currency:
+          type: string
+          pattern: '^[A-Z]{3}$'
+          default: EUR
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: false
+        notes:
+          type: string
+          maxLength: 5000
+          default: ''
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: false
         updatedAt: { type: string, format: date-time }
         deleted: { type: boolean }
     ArchiveChanges:
       type: object
+      description: The server decodes each record separately, so an invalid one never blocks the others.
       required: [tastings, listItems]
       properties:
-        tastings: { type: array, items: { $ref: '#/components/schemas/Tasting' } }
-        listItems: { type: array, items: { $ref: '#/components/schemas/ListItem' } }
+        tastings:
+          type: array
+          items: { $ref: '#/components/schemas/Tasting' }
+          x-go-type: '[]json.RawMessage'
+        listItems:
+          type: array
+          items: { $ref: '#/components/schemas/ListItem' }
+          x-go-type: '[]json.RawMessage'
     ArchivePage:
       type: object
       required: [tastings, listItems, cursor, hasMore]

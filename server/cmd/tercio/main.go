@@ -27,6 +27,9 @@ func newRootCommand() *cli.Command {
 		Usage: "Run the Tercio server and its staff commands",
 		Commands: []*cli.Command{
 			newServeCommand(),
+			newArchiveCommand(),
+			newChatCommand(),
+			newReportsCommand(),
 			newCatalogueCommand(),
 			newPricesCommand(),
 		},
