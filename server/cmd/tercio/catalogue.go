@@ -54,9 +54,9 @@ func buildCatalogue(_ context.Context, cmd *cli.Command) error {
 	if err := sourcefile.ReplaceFile(outputPath, data); err != nil {
 		return err
 	}
-	_, err = fmt.Fprintf(cmd.Root().Writer, "Wrote version %d to %s: %d cigars, %d brands, %d prices, %d articles\n",
+	fmt.Fprintf(cmd.Root().Writer, "Wrote version %d to %s: %d cigars, %d brands, %d prices, %d articles\n",
 		file.Version, outputPath, len(file.Cigars), len(file.Brands), len(file.ItalyPrices.Rows), len(file.Articles))
-	return err
+	return nil
 }
 
 func publishCatalogue(ctx context.Context, cmd *cli.Command, pool *pgxpool.Pool) error {
@@ -71,6 +71,6 @@ func publishCatalogue(ctx context.Context, cmd *cli.Command, pool *pgxpool.Pool)
 	if err != nil {
 		return err
 	}
-	_, err = fmt.Fprintf(cmd.Root().Writer, "Published version %d\n", version)
-	return err
+	fmt.Fprintf(cmd.Root().Writer, "Published version %d\n", version)
+	return nil
 }

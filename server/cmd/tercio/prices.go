@@ -38,11 +38,9 @@ func importPrices(ctx context.Context, cmd *cli.Command) error {
 	if err != nil {
 		return err
 	}
-	if _, err := fmt.Fprint(cmd.Root().Writer, report); err != nil {
-		return err
-	}
+	fmt.Fprint(cmd.Root().Writer, report)
 	if count := report.CountUnreadableRows(); count > 0 {
-		return fmt.Errorf("unreadable rows: %d; the others are in %s, so enter these by hand", count, outputPath)
+		return fmt.Errorf("%s is updated, but lacks the %d unreadable row(s) above; enter them manually", outputPath, count)
 	}
 	return nil
 }

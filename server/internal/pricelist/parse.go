@@ -11,6 +11,7 @@ import (
 	"golang.org/x/text/unicode/norm"
 
 	"tercio/server/internal/apigen"
+	"tercio/server/internal/catalogue/sourcefile"
 )
 
 // List is the content of one ADM PDF.
@@ -62,7 +63,7 @@ func parseList(text string) (List, error) {
 	list := List{Category: categoryByProduct[product], ValidOn: validOn}
 
 	seenCodes := map[string]bool{}
-	for pageIndex, page := range strings.Split(norm.NFC.String(text), "\f") {
+	for pageIndex, page := range strings.Split(text, "\f") {
 		for _, row := range splitRows(page) {
 			price, err := parseRow(row)
 			if err == nil && seenCodes[price.Code] {
@@ -101,12 +102,12 @@ func parseRow(row string) (Price, error) {
 	if match == nil {
 		return Price{}, errors.New(`expected code, name, "da N pezzi", price per kg and pack price`)
 	}
-	code, name, packSizeText, amount := match[1], match[2], match[3], match[4]
+	code, name, packSizeText, amount := match[1], norm.NFC.String(match[2]), match[3], match[4]
 	if strings.ContainsAny(name[:1], "=+-@") {
 		return Price{}, errors.New("a spreadsheet would evaluate the name as a formula")
 	}
-	if strings.ContainsRune(name, '\uFFFD') {
-		return Price{}, errors.New("the name has an undecodable character")
+	if strings.ContainsFunc(name, sourcefile.IsForbiddenCharacter) {
+		return Price{}, errors.New("the name has an undecodable or control character")
 	}
 	packSize, err := strconv.Atoi(packSizeText)
 	if err != nil {

@@ -1,15 +1,17 @@
 package pricelist
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"fmt"
+	"os"
 	"os/exec"
 	"strings"
 	"time"
 )
 
-// The full cigar list takes about a second.
+// The full cigar list takes under a second.
 const extractTimeout = time.Minute
 
 func readList(ctx context.Context, pdfPath string) (List, error) {
@@ -26,11 +28,16 @@ func readList(ctx context.Context, pdfPath string) (List, error) {
 }
 
 func extractText(ctx context.Context, pdfPath string) (string, error) {
+	pdf, err := os.ReadFile(pdfPath)
+	if err != nil {
+		return "", err
+	}
 	ctx, cancel := context.WithTimeout(ctx, extractTimeout)
 	defer cancel()
 
 	// -raw keeps content stream order, in which the lines of a wrapped name are consecutive.
-	command := exec.CommandContext(ctx, "pdftotext", "-raw", "-enc", "UTF-8", "--", pdfPath, "-")
+	command := exec.CommandContext(ctx, "pdftotext", "-raw", "-enc", "UTF-8", "-", "-")
+	command.Stdin = bytes.NewReader(pdf)
 	text, err := command.Output()
 	if errors.Is(err, exec.ErrNotFound) {
 		return "", errors.New("pdftotext is not in PATH; install Poppler")

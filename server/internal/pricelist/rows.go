@@ -2,6 +2,7 @@ package pricelist
 
 import (
 	"regexp"
+	"slices"
 	"strings"
 )
 
@@ -41,14 +42,14 @@ func countRowLines(lines []string) int {
 	if !codeLinePattern.MatchString(lines[0]) {
 		return 1
 	}
-	for index := 1; index < min(len(lines), maxWrappedLineCount); index++ {
-		if !rowEndPattern.MatchString(lines[index]) {
-			continue
-		}
-		if rowStartPattern.MatchString(lines[index]) {
-			return index
-		}
-		return index + 1
+	lines = lines[:min(len(lines), maxWrappedLineCount)]
+	endIndex := slices.IndexFunc(lines, rowEndPattern.MatchString)
+	switch {
+	case endIndex < 0:
+		return len(lines)
+	case rowStartPattern.MatchString(lines[endIndex]):
+		return endIndex
+	default:
+		return endIndex + 1
 	}
-	return 1
 }

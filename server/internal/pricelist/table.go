@@ -38,7 +38,7 @@ var (
 
 // ReadTable returns the prices of a CSV file in file order, and indexed by code.
 func ReadTable(fsys fs.FS, file string, errs *sourcefile.ErrorList) ([]Price, csvtable.Index[Price]) {
-	table := csvtable.Read(fsys, file, csvtable.Schema{Required: columns}, errs)
+	table := csvtable.Read(fsys, file, csvtable.Schema{Required: columns, IsClosed: true}, errs)
 	index := csvtable.NewIndex[Price](table)
 	prices := make([]Price, 0, len(table.Rows))
 	for _, row := range table.Rows {
@@ -48,7 +48,7 @@ func ReadTable(fsys fs.FS, file string, errs *sourcefile.ErrorList) ([]Price, cs
 			Name:           row.GetText("name"),
 			PackSize:       row.GetInt("pack_size", packSizeRange),
 			PackPriceCents: row.GetInt("pack_price_cents", packPriceRange),
-			ValidOn:        row.GetDate("valid_on"),
+			ValidOn:        row.GetDate("valid_on", "source_id"),
 			SourceID:       row.GetOptionalText("source_id"),
 		}
 		index.Add(row, "adm_code", price.Code, price)

@@ -50,18 +50,21 @@ func (t *Table) readHeader(header Row, schema Schema) bool {
 		case column == "":
 		case slices.Index(t.columns, column) < index:
 			t.errs.Addf(header.getPosition(index), "duplicate column %q", column)
-		case !schema.hasColumn(column):
-			// Ignoring it would silently drop the values of a misspelt optional column.
+		case !schema.allowsColumn(column):
 			t.errs.Addf(header.getPosition(index), "unknown column %q; rename or delete it", column)
 		}
 	}
 	return true
 }
 
-func (s Schema) hasColumn(column string) bool {
-	if slices.Contains(s.Required, column) || slices.Contains(s.Optional, column) {
+// allowsColumn rejects a misspelt translation column, whose values would be silently omitted.
+func (s Schema) allowsColumn(column string) bool {
+	if slices.Contains(s.Required, column) {
 		return true
 	}
-	match := localizedColumnPattern.FindStringSubmatch(column)
-	return match != nil && slices.Contains(s.Localized, match[1])
+	if match := localizedColumnPattern.FindStringSubmatch(column); match != nil {
+		return slices.Contains(s.Localized, match[1])
+	}
+	prefix, _, _ := strings.Cut(column, "_")
+	return !s.IsClosed && !slices.Contains(s.Localized, prefix)
 }

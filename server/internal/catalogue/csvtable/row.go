@@ -103,17 +103,23 @@ var dateLayouts = []string{"2006-1-2", "2-1-2006", "1-2-2006"}
 
 var dateSeparatorReplacer = strings.NewReplacer("/", "-", ".", "-")
 
-// GetDate returns a required date that has exactly one reading: 30/12/2026, but not 04/12/2026.
-func (r Row) GetDate(column string) time.Time {
+// GetDate returns a required date. One with two readings, such as 04/12/2026, is valid only if the
+// cell of hintColumn ends in one of them as YYYY-MM-DD.
+func (r Row) GetDate(column, hintColumn string) time.Time {
 	text := r.GetText(column)
 	if text == "" {
 		return time.Time{}
 	}
 	var dates []time.Time
 	for _, layout := range dateLayouts {
-		if date, err := time.Parse(layout, dateSeparatorReplacer.Replace(text)); err == nil {
-			dates = append(dates, date)
+		date, err := time.Parse(layout, dateSeparatorReplacer.Replace(text))
+		if err != nil {
+			continue
 		}
+		if strings.HasSuffix(r.GetOptionalText(hintColumn), date.Format(time.DateOnly)) {
+			return date
+		}
+		dates = append(dates, date)
 	}
 	switch len(slices.CompactFunc(dates, time.Time.Equal)) {
 	case 1:

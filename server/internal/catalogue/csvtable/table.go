@@ -12,12 +12,13 @@ import (
 	"tercio/server/internal/catalogue/sourcefile"
 )
 
-// Schema names the columns that a file may have, in any order.
+// Schema names the columns of a file, in any order. Other columns are the editor's own.
 type Schema struct {
 	Required []string
-	Optional []string
 	// Localized holds column prefixes: "history" allows history_en, history_it and so on.
 	Localized []string
+	// IsClosed rejects other columns, for a file that a command rewrites without them.
+	IsClosed bool
 }
 
 // Table is the non-empty rows of one file.

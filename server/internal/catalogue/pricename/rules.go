@@ -13,7 +13,7 @@ var (
 	romanNumeralPattern = regexp.MustCompile(`^(MM)?X{0,3}(IX|IV|V?I{0,3})$`)
 
 	// Those without a vowel need no entry.
-	initialisms     = strings.Fields("ADN ADV AJ AJF APL BII EC EMH EP NYC OBS PCA USA XO")
+	initialisms     = strings.Fields("ADN ADV AJ AJF APL BA BII EC EMH EP LAT NYC OBS PCA USA XO")
 	particles       = strings.Fields("AND BY DA DE DEL DES DI DU EN OF TO Y")
 	ordinalSuffixes = strings.Fields("ST ND RD TH")
 )
@@ -42,10 +42,15 @@ func (r letterRun) isParticle() bool {
 	if !strings.HasSuffix(r.prefix, " ") {
 		return false
 	}
-	if r.text == "D" {
+	switch r.text {
+	case "D":
 		return strings.HasPrefix(r.suffix, "'")
+	case "THE":
+		// Elsewhere it starts the name of a line: "Rocky Patel The Edge".
+		return strings.HasSuffix(r.prefix, " OF ")
+	default:
+		return strings.HasPrefix(r.suffix, " ") && slices.Contains(particles, r.text)
 	}
-	return strings.HasPrefix(r.suffix, " ") && slices.Contains(particles, r.text)
 }
 
 // isSizeSeparator matches "52x6" and "5 x 54".

@@ -13,7 +13,6 @@ var cigarSchema = csvtable.Schema{
 		"id", "country_code", "brand", "line", "name", "vitola", "factory_vitola", "shape", "ring_gauge",
 		"length_mm", "wrapper_country", "wrapper_variety", "colour", "manufacture", "maturation_months",
 	},
-	Optional:  []string{"source_ids"},
 	Localized: []string{"description"},
 }
 
@@ -41,6 +40,7 @@ func (b *builder) readCigars() {
 			cigarsByName.Add(row, "name", cigar.BrandID+"/"+slug.FromName(cigar.Name), cigar)
 		}
 	}
+	b.unifyVitolaSpellings()
 }
 
 func (b *builder) readCigar(row csvtable.Row) apigen.CatalogueCigar {

@@ -1,6 +1,8 @@
 package source
 
 import (
+	"cmp"
+
 	"tercio/server/internal/apigen"
 	"tercio/server/internal/catalogue/csvtable"
 	"tercio/server/internal/catalogue/slug"
@@ -9,7 +11,6 @@ import (
 func (b *builder) readVitolas() {
 	table := b.readTable("vitolas.csv", csvtable.Schema{
 		Required: []string{"factory_name", "common_name", "ring_gauge", "length_mm", "shape"},
-		Optional: []string{"source_ids"},
 	})
 	b.vitolas = csvtable.NewIndex[apigen.FactoryVitola](table)
 	b.file.Vitolas = make([]apigen.FactoryVitola, len(table.Rows))
@@ -23,5 +24,21 @@ func (b *builder) readVitolas() {
 		}
 		b.vitolas.Add(row, "factory_name", slug.FromName(vitola.FactoryName), vitola)
 		b.file.Vitolas[index] = vitola
+	}
+}
+
+// unifyVitolaSpellings gives each vitola the spelling of vitolas.csv, or else that of its first
+// cigar, because the app groups cigars by this text.
+func (b *builder) unifyVitolaSpellings() {
+	spellingByKey := map[string]string{}
+	for _, vitola := range b.file.Vitolas {
+		spellingByKey[slug.FromName(vitola.CommonName)] = vitola.CommonName
+	}
+	for _, cigar := range b.file.Cigars {
+		if cigar.Vitola != nil {
+			key := slug.FromName(*cigar.Vitola)
+			spellingByKey[key] = cmp.Or(spellingByKey[key], *cigar.Vitola)
+			*cigar.Vitola = spellingByKey[key]
+		}
 	}
 }

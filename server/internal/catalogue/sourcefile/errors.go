@@ -11,7 +11,7 @@ import (
 )
 
 // Position locates an error. Line and Column start at 1, and are 0 for an error of the whole
-// file. Column counts cells in a CSV file and characters in any other file.
+// file. Column counts cells in a parsed CSV row, and characters otherwise.
 type Position struct {
 	File   string
 	Line   int

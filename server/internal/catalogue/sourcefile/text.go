@@ -4,9 +4,10 @@ import (
 	"errors"
 	"io/fs"
 	"strings"
+	"unicode"
 	"unicode/utf8"
 
-	"golang.org/x/text/encoding/unicode"
+	unicodeencoding "golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 	"golang.org/x/text/unicode/norm"
 )
@@ -23,7 +24,7 @@ func ReadText(fsys fs.FS, file string, errs *ErrorList) (string, bool) {
 		errs.Addf(Position{File: file}, "%v", err)
 		return "", false
 	}
-	data, _, err = transform.Bytes(unicode.BOMOverride(transform.Nop), data)
+	data, _, err = transform.Bytes(unicodeencoding.BOMOverride(transform.Nop), data)
 	if err != nil {
 		errs.Addf(Position{File: file}, "%v", err)
 		return "", false
@@ -34,5 +35,15 @@ func ReadText(fsys fs.FS, file string, errs *ErrorList) (string, bool) {
 			`invalid UTF-8; save the file as UTF-8 ("CSV UTF-8" in a spreadsheet)`)
 		return "", false
 	}
+	if offset := strings.IndexFunc(text, IsForbiddenCharacter); offset >= 0 {
+		character, _ := utf8.DecodeRuneInString(text[offset:])
+		errs.Addf(FindPosition(file, text, offset), "control character %U; delete it", character)
+		return "", false
+	}
 	return norm.NFC.String(text), true
+}
+
+// IsForbiddenCharacter reports whether ReadText rejects a file that contains character.
+func IsForbiddenCharacter(character rune) bool {
+	return character == utf8.RuneError || unicode.IsControl(character) && !unicode.IsSpace(character)
 }

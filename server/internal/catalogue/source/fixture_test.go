@@ -1,0 +1,83 @@
+package source
+
+import (
+	"io/fs"
+	"os"
+	"slices"
+	"strings"
+	"testing"
+	"testing/fstest"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"tercio/server/internal/apigen"
+	"tercio/server/internal/catalogue/sourcefile"
+)
+
+const projectSourceDirectory = "../../../../catalogue"
+
+// fixture is an editable copy of a source directory.
+type fixture struct {
+	tb    testing.TB
+	files fstest.MapFS
+}
+
+func newFixture(tb testing.TB) fixture {
+	tb.Helper()
+	return loadFixture(tb, "testdata/valid")
+}
+
+func loadFixture(tb testing.TB, directory string) fixture {
+	tb.Helper()
+	f := fixture{tb: tb, files: fstest.MapFS{}}
+	fsys := os.DirFS(directory)
+	require.NoError(tb, fs.WalkDir(fsys, ".", func(file string, entry fs.DirEntry, err error) error {
+		if err != nil || entry.IsDir() {
+			return err
+		}
+		data, err := fs.ReadFile(fsys, file)
+		f.setFile(file, string(data))
+		return err
+	}))
+	return f
+}
+
+func (f fixture) setFile(file, text string) {
+	f.files[file] = &fstest.MapFile{Data: []byte(text)}
+}
+
+func (f fixture) appendRow(file, row string) {
+	f.files[file].Data = append(f.files[file].Data, row+"\n"...)
+}
+
+// setCell counts lines from 1, the header included. The fixture's tables have no quoted cells.
+func (f fixture) setCell(file string, line int, column, value string) {
+	lines := strings.Split(string(f.files[file].Data), "\n")
+	cells := strings.Split(lines[line-1], ",")
+	cells[slices.Index(strings.Split(lines[0], ","), column)] = value
+	lines[line-1] = strings.Join(cells, ",")
+	f.setFile(file, strings.Join(lines, "\n"))
+}
+
+func (f fixture) buildCatalogue() apigen.Catalogue {
+	f.tb.Helper()
+	file, err := Build(f.files)
+	require.NoError(f.tb, err)
+	return file
+}
+
+func (f fixture) getBuildErrors() []string {
+	f.tb.Helper()
+	_, err := Build(f.files)
+	var errs *sourcefile.ErrorList
+	require.ErrorAs(f.tb, err, &errs)
+	return errs.Messages()
+}
+
+func (f fixture) assertSingleError(expected string) {
+	f.tb.Helper()
+	messages := f.getBuildErrors()
+	require.Len(f.tb, messages, 1)
+	assert.Contains(f.tb, messages[0], expected)
+}
