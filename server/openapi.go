@@ -9,14 +9,12 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 )
 
-// OpenAPIDocument is the content of openapi.yaml.
-//
 //go:embed openapi.yaml
-var OpenAPIDocument []byte
+var openAPIYAML []byte
 
 // GetOpenAPI returns the parsed openapi.yaml. Callers share the value and must not modify it.
 var GetOpenAPI = sync.OnceValue(func() *openapi3.T {
-	document, err := openapi3.NewLoader().LoadFromData(OpenAPIDocument)
+	document, err := openapi3.NewLoader().LoadFromData(openAPIYAML)
 	if err != nil {
 		panic(fmt.Errorf("parse embedded openapi.yaml: %w", err))
 	}

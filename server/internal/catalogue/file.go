@@ -43,11 +43,7 @@ func validateSchema(data []byte) error {
 	if err := json.Unmarshal(data, &value); err != nil {
 		return fmt.Errorf("parse JSON: %w", err)
 	}
-	document, err := openapi3.NewLoader().LoadFromData(server.OpenAPIDocument)
-	if err != nil {
-		return fmt.Errorf("load openapi.yaml: %w", err)
-	}
-	err = document.Components.Schemas["Catalogue"].Value.VisitJSON(value)
+	err := server.GetOpenAPI().Components.Schemas["Catalogue"].Value.VisitJSON(value)
 	// The library's own message includes the invalid value, which can be the whole file.
 	if schemaError, ok := errors.AsType[*openapi3.SchemaError](err); ok {
 		return fmt.Errorf("/%s: %s", strings.Join(schemaError.JSONPointer(), "/"), schemaError.Reason)

@@ -11,7 +11,7 @@ import (
 
 	"golang.org/x/text/unicode/norm"
 
-	"tercio/server/internal/catalogue/slug"
+	"tercio/server/internal/slug"
 )
 
 // Blocklist matches whole words and phrases, ignoring case and accents. The zero value matches nothing.

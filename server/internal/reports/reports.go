@@ -14,9 +14,9 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"tercio/server/internal/apigen"
-	"tercio/server/internal/catalogue/slug"
 	"tercio/server/internal/database"
 	"tercio/server/internal/ratelimit"
+	"tercio/server/internal/slug"
 	"tercio/server/internal/usertext"
 )
 

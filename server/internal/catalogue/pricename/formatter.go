@@ -6,7 +6,7 @@ import (
 	"regexp"
 	"strings"
 
-	"tercio/server/internal/catalogue/slug"
+	"tercio/server/internal/slug"
 )
 
 var letterRunPattern = regexp.MustCompile(`\pL+`)
@@ -72,13 +72,13 @@ func (f Formatter) convertCase(name string) string {
 
 // matchBrand returns the longest brand that the leading word keys spell, and their count.
 func (f Formatter) matchBrand(wordKeys []string) (brand string, wordCount int) {
-	key := ""
+	var key strings.Builder
 	for index, wordKey := range wordKeys {
 		if wordKey == "" {
 			break
 		}
-		key += wordKey
-		if name, ok := f.brandByKey[key]; ok {
+		key.WriteString(wordKey)
+		if name, ok := f.brandByKey[key.String()]; ok {
 			brand, wordCount = name, index+1
 		}
 	}

@@ -3,7 +3,7 @@ package source
 import (
 	"tercio/server/internal/apigen"
 	"tercio/server/internal/catalogue/csvtable"
-	"tercio/server/internal/catalogue/slug"
+	"tercio/server/internal/slug"
 )
 
 func (b *builder) readBrands() {

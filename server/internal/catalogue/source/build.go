@@ -28,8 +28,7 @@ type builder struct {
 	cigars csvtable.Index[*apigen.CatalogueCigar]
 }
 
-// Build validates the source files in fsys and returns their catalogue. Its error is a
-// *sourcefile.ErrorList.
+// Build validates the source files in fsys and returns their catalogue.
 func Build(fsys fs.FS) (apigen.Catalogue, error) {
 	b := &builder{fsys: fsys, errs: &sourcefile.ErrorList{}}
 	b.file.FormatVersion = apigen.CatalogueFormatVersionN1

@@ -4,9 +4,7 @@ import (
 	"strings"
 	"testing"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"tercio/server"
 	"tercio/server/internal/apigen"
@@ -65,9 +63,7 @@ func TestBuildCountsLineTowardsNameLength(t *testing.T) {
 }
 
 func TestCigarLimitsEqualTastingLimits(t *testing.T) {
-	document, err := openapi3.NewLoader().LoadFromData(server.OpenAPIDocument)
-	require.NoError(t, err)
-	tasting := document.Components.Schemas["Tasting"].Value.Properties
+	tasting := server.GetOpenAPI().Components.Schemas["Tasting"].Value.Properties
 
 	assert.EqualValues(t, maxIDLength, *tasting["catalogueCigarId"].Value.MaxLength)
 	for _, property := range []string{"name", "brand", "vitola"} {

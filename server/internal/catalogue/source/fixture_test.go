@@ -12,7 +12,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tercio/server/internal/apigen"
-	"tercio/server/internal/catalogue/sourcefile"
 )
 
 const projectSourceDirectory = "../../../../catalogue"
@@ -70,9 +69,9 @@ func (f fixture) buildCatalogue() apigen.Catalogue {
 func (f fixture) getBuildErrors() []string {
 	f.tb.Helper()
 	_, err := Build(f.files)
-	var errs *sourcefile.ErrorList
-	require.ErrorAs(f.tb, err, &errs)
-	return errs.Messages()
+	require.Error(f.tb, err)
+	// The first line is the error count.
+	return strings.Split(err.Error(), "\n")[1:]
 }
 
 func (f fixture) assertSingleError(expected string) {

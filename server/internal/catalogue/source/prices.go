@@ -6,8 +6,8 @@ import (
 	"tercio/server/internal/apigen"
 	"tercio/server/internal/catalogue/csvtable"
 	"tercio/server/internal/catalogue/pricename"
-	"tercio/server/internal/catalogue/slug"
 	"tercio/server/internal/pricelist"
+	"tercio/server/internal/slug"
 )
 
 const italyCountryCode = "IT"

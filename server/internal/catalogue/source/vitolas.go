@@ -5,7 +5,7 @@ import (
 
 	"tercio/server/internal/apigen"
 	"tercio/server/internal/catalogue/csvtable"
-	"tercio/server/internal/catalogue/slug"
+	"tercio/server/internal/slug"
 )
 
 func (b *builder) readVitolas() {

@@ -63,18 +63,14 @@ func (l *ErrorList) Messages() []string {
 	return messages
 }
 
-// Err returns the list as an error, or nil if it is empty.
+// Err returns an error of the count and then one line per message, or nil if the list is empty.
 func (l *ErrorList) Err() error {
-	if len(l.entries) == 0 {
+	switch messages := l.Messages(); len(messages) {
+	case 0:
 		return nil
+	case 1:
+		return fmt.Errorf("1 error\n%s", messages[0])
+	default:
+		return fmt.Errorf("%d errors\n%s", len(messages), strings.Join(messages, "\n"))
 	}
-	return l
-}
-
-func (l *ErrorList) Error() string {
-	heading := fmt.Sprintf("%d errors", len(l.entries))
-	if len(l.entries) == 1 {
-		heading = "1 error"
-	}
-	return heading + "\n" + strings.Join(l.Messages(), "\n")
 }
