@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"slices"
 	"strings"
+	"time"
 
 	"tercio/server/internal/apigen"
 )
@@ -91,16 +92,18 @@ func (c *Changes) applyUpdate(old, listed Price) Price {
 }
 
 // listCoverage tells whether a code's absence from the lists is meaningful. It is not for a
-// category that was not imported, or for a code whose row was unreadable.
+// category that was not imported, a price that is newer than the lists, or an unreadable row.
 type listCoverage struct {
-	categories      map[apigen.PriceRowCategory]bool
-	unreadableCodes map[string]bool
+	latestDateByCategory map[apigen.PriceRowCategory]time.Time
+	unreadableCodes      map[string]bool
 }
 
 func newListCoverage(lists []List) listCoverage {
-	coverage := listCoverage{map[apigen.PriceRowCategory]bool{}, map[string]bool{}}
+	coverage := listCoverage{map[apigen.PriceRowCategory]time.Time{}, map[string]bool{}}
 	for _, list := range lists {
-		coverage.categories[list.Category] = true
+		if list.ValidOn.After(coverage.latestDateByCategory[list.Category]) {
+			coverage.latestDateByCategory[list.Category] = list.ValidOn
+		}
 		for _, row := range list.UnreadableRows {
 			code, _, _ := strings.Cut(row.Text, " ")
 			coverage.unreadableCodes[strings.TrimLeft(code, "0")] = true
@@ -110,5 +113,6 @@ func newListCoverage(lists []List) listCoverage {
 }
 
 func (c listCoverage) shouldList(price Price) bool {
-	return c.categories[price.Category] && !c.unreadableCodes[price.Code]
+	latestDate, isImported := c.latestDateByCategory[price.Category]
+	return isImported && !price.ValidOn.After(latestDate) && !c.unreadableCodes[price.Code]
 }

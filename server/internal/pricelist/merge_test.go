@@ -71,6 +71,14 @@ func TestPruneKeepsCategoryThatWasNotImported(t *testing.T) {
 	assert.Equal(t, []string{"2", "1"}, getCodes(actual))
 }
 
+func TestPruneKeepsCodeThatIsNewerThanList(t *testing.T) {
+	lists := []List{buildList(buildPrice("2", 500, time.May))}
+
+	actual, _ := mergeLists([]Price{buildPrice("1", 500, time.June)}, lists, true)
+
+	assert.Equal(t, []string{"1", "2"}, getCodes(actual))
+}
+
 func TestPruneKeepsCodeOfUnreadableRow(t *testing.T) {
 	list := buildList(buildPrice("2", 500, time.June))
 	list.UnreadableRows = []UnreadableRow{{Text: "1 ALFA JJ 200,00 5,00"}}
