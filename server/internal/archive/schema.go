@@ -1,6 +1,7 @@
 package archive
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"strconv"
@@ -35,12 +36,12 @@ var validationOptions = []openapi3.SchemaValidationOption{
 
 // decodeWithSchema validates body against a schema of openapi.yaml and stores it in destination.
 func decodeWithSchema(body []byte, schemaName string, destination any) error {
+	decoder := json.NewDecoder(bytes.NewReader(body))
+	// BindJSONValue cannot bind a float64 of a million or more to an int.
+	decoder.UseNumber()
 	var fields map[string]any
-	if err := json.Unmarshal(body, &fields); err != nil {
-		return err
-	}
-	if fields == nil {
-		return errors.New("record is null, expected an object")
+	if err := decoder.Decode(&fields); err != nil || fields == nil {
+		return errors.New("record is not a JSON object")
 	}
 	err := server.GetOpenAPI().Components.Schemas[schemaName].Value.VisitJSON(fields, validationOptions...)
 	if schemaErr, ok := errors.AsType[*openapi3.SchemaError](err); ok {
