@@ -30,7 +30,7 @@ func mustRunCommand(t *testing.T, arguments ...string) string {
 func newCommandFixture(t *testing.T) *backendtest.Fixture {
 	t.Helper()
 	fixture := backendtest.New(t)
-	t.Setenv("DATABASE_URL", fixture.Pool.Config().ConnString())
+	t.Setenv("DATABASE_URL", fixture.Config.Database.URL)
 	return fixture
 }
 

@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"net/http"
-	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -85,15 +84,12 @@ func TestOneOfTwoConcurrentPutsWithOneETagSucceeds(t *testing.T) {
 
 	for range roundCount {
 		phone := anna.withHeader("If-Match", anna.getETag(t))
-		actual := make([]int, 2)
-		var group sync.WaitGroup
-		for index := range actual {
-			group.Go(func() {
-				actual[index] = phone.send(t, "PUT /archive", buildChanges(backendtest.BuildTasting(nil))).Code
-			})
-		}
-		group.Wait()
+		statuses := make(chan int, 2)
 
+		phone.sendAsync(t, "PUT /archive", buildChanges(backendtest.BuildTasting(nil)), statuses)
+		phone.sendAsync(t, "PUT /archive", buildChanges(backendtest.BuildTasting(nil)), statuses)
+
+		actual := []int{<-statuses, <-statuses}
 		assert.ElementsMatch(t, []int{http.StatusOK, http.StatusPreconditionFailed}, actual)
 	}
 	assert.Len(t, anna.getPage(t, "").Tastings, roundCount)

@@ -32,7 +32,7 @@ func init() {
 	openapi3filter.RegisterBodyDecoder("image/jpeg", openapi3filter.FileBodyDecoder)
 }
 
-// client calls the API in process and checks every response against openapi.yaml.
+// client calls the API in process. Its send method checks each response against openapi.yaml.
 type client struct {
 	handler http.Handler
 	header  http.Header
@@ -62,8 +62,8 @@ func (c client) withToken(token string) client {
 	return c.withHeader("Authorization", "Bearer "+token)
 }
 
-// send takes a route such as "GET /archive?since=1". body is nil, an io.Reader or a value to encode as JSON.
-func (c client) send(t *testing.T, route string, body any) response {
+// buildRequest takes a route such as "GET /archive?since=1". body is nil, an io.Reader or a value to encode as JSON.
+func (c client) buildRequest(t *testing.T, route string, body any) *http.Request {
 	t.Helper()
 	reader, isReader := body.(io.Reader)
 	if body != nil && !isReader {
@@ -72,7 +72,23 @@ func (c client) send(t *testing.T, route string, body any) response {
 	method, target, _ := strings.Cut(route, " ")
 	request := httptest.NewRequestWithContext(t.Context(), method, target, reader)
 	request.Header = c.header
+	return request
+}
 
+// sendAsync returns at once, and later writes the response's status to statuses.
+func (c client) sendAsync(t *testing.T, route string, body any, statuses chan<- int) {
+	t.Helper()
+	request := c.buildRequest(t, route, body)
+	go func() {
+		recorder := httptest.NewRecorder()
+		c.handler.ServeHTTP(recorder, request)
+		statuses <- recorder.Code
+	}()
+}
+
+func (c client) send(t *testing.T, route string, body any) response {
+	t.Helper()
+	request := c.buildRequest(t, route, body)
 	recorder := httptest.NewRecorder()
 	c.handler.ServeHTTP(recorder, request)
 	if _, path, isOperation := strings.Cut(request.Pattern, " "); isOperation {

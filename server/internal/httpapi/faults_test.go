@@ -8,22 +8,13 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"tercio/server/internal/backend"
 	"tercio/server/internal/backend/backendtest"
-	"tercio/server/internal/database"
 )
 
 // onNewReplica returns the same client on a backend that shares only the database and the media directory.
 func (c client) onNewReplica(t *testing.T, fixture *backendtest.Fixture) client {
 	t.Helper()
-	pool, err := database.Open(t.Context(), fixture.Pool.Config().ConnString())
-	require.NoError(t, err)
-	t.Cleanup(pool.Close)
-	replica, err := backend.Open(fixture.Config, pool, fixture.Now)
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, replica.Close()) })
-
-	c.handler = newClient(t, replica).handler
+	c.handler = newClient(t, backendtest.OpenBackend(t, fixture.Config, fixture.Now)).handler
 	return c
 }
 

@@ -16,6 +16,7 @@ import (
 	"tercio/server/internal/apigen"
 	"tercio/server/internal/backend"
 	"tercio/server/internal/config"
+	"tercio/server/internal/database"
 	"tercio/server/internal/database/databasetest"
 )
 
@@ -39,16 +40,25 @@ func New(tb testing.TB) *Fixture {
 // NewWithConfig returns a Fixture with the optional settings in cfg.
 func NewWithConfig(tb testing.TB, cfg config.Config) *Fixture {
 	tb.Helper()
+	cfg.Database.URL = databasetest.CreateDatabase(tb)
 	cfg.JWTSecret = rand.Text() + rand.Text()
 	cfg.MediaDirectory = tb.TempDir()
 	fixture := &Fixture{Config: cfg}
 	fixture.nowMs.Store(time.Now().UnixMilli())
-
-	var err error
-	fixture.Backend, err = backend.Open(cfg, databasetest.NewPool(tb), fixture.Now)
-	require.NoError(tb, err)
-	tb.Cleanup(func() { require.NoError(tb, fixture.Close()) })
+	fixture.Backend = OpenBackend(tb, cfg, fixture.Now)
 	return fixture
+}
+
+// OpenBackend opens a backend with its own pool on an existing database. Both close when the test ends.
+func OpenBackend(tb testing.TB, cfg config.Config, now func() time.Time) *backend.Backend {
+	tb.Helper()
+	pool, err := database.Open(tb.Context(), cfg.Database.URL)
+	require.NoError(tb, err)
+	tb.Cleanup(pool.Close)
+	b, err := backend.Open(cfg, pool, now)
+	require.NoError(tb, err)
+	tb.Cleanup(func() { require.NoError(tb, b.Close()) })
+	return b
 }
 
 // Now returns the time of the fake clock.

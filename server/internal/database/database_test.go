@@ -1,0 +1,39 @@
+package database_test
+
+import (
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"golang.org/x/sync/errgroup"
+
+	"tercio/server/internal/database"
+	"tercio/server/internal/database/databasetest"
+)
+
+func TestOpenSucceedsOnReplicasThatStartTogether(t *testing.T) {
+	t.Parallel()
+	databaseURL := databasetest.CreateDatabase(t)
+
+	var replicas errgroup.Group
+	for range 3 {
+		replicas.Go(func() error {
+			pool, err := database.Open(t.Context(), databaseURL)
+			if err == nil {
+				pool.Close()
+			}
+			return err
+		})
+	}
+
+	assert.NoError(t, replicas.Wait())
+}
+
+func TestOpenNamesTheSettingForAMissingDatabase(t *testing.T) {
+	t.Parallel()
+	databaseURL := strings.Replace(databasetest.CreateDatabase(t), "/tercio_test_", "/tercio_missing_", 1)
+
+	_, err := database.Open(t.Context(), databaseURL)
+
+	assert.ErrorContains(t, err, "connect to DATABASE_URL")
+}
