@@ -1,0 +1,15 @@
+import { useEffect } from 'react';
+
+import { useResumeEffect } from './useResumeEffect';
+import { useStores } from './useStores';
+
+/** The work that runs whichever screen is open. */
+export function useBackgroundTasks(): void {
+  const { catalogue, cigarReports, entitlement } = useStores();
+
+  useEffect(() => {
+    void catalogue.refreshCatalogue();
+  }, [catalogue]);
+  useResumeEffect(entitlement.refreshEntitlement);
+  useResumeEffect(cigarReports.sendPendingReports);
+}
