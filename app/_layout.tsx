@@ -1,0 +1,28 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AgeGate } from '@/components/app/AgeGate';
+import { Snackbar } from '@/components/ui/overlay/Snackbar';
+import { useBackgroundTasks } from '@/hooks/useBackgroundTasks';
+import { useStackOptions } from '@/hooks/useStackOptions';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactElement {
+  const stackOptions = useStackOptions('default');
+  const modalOptions = useStackOptions('slide_from_bottom');
+  useBackgroundTasks();
+
+  return (
+    <>
+      <AgeGate>
+        <Stack screenOptions={stackOptions}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="editor" options={modalOptions} />
+          <Stack.Screen name="paywall" options={modalOptions} />
+        </Stack>
+      </AgeGate>
+      <Snackbar />
+    </>
+  );
+}

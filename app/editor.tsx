@@ -1,0 +1,23 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { PremiumGuard } from '@/components/premium/PremiumGuard';
+import { EntryEditorScreen } from '@/components/tastings/editor/EntryEditorScreen';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useServices } from '@/hooks/useServices';
+import { useStores } from '@/hooks/useStores';
+import { openDraft, type EntrySource } from '@/stores/entryEditor';
+
+export default function EditorRoute(): ReactElement {
+  const source = useLocalSearchParams<EntrySource>();
+  const stores = useStores();
+  const services = useServices();
+  const formatter = useFormatter();
+  const [draft] = useState(() => openDraft(source, stores, services, formatter));
+  // Decided once, because saving changes both.
+  const [isNew] = useState(() => !stores.tastings.getLiveRecord(draft.tastingId));
+  const [needsPremium] = useState(() => isNew && !stores.tastings.canAddTasting());
+
+  const editor = <EntryEditorScreen draft={draft} isNew={isNew} />;
+  return needsPremium ? <PremiumGuard reason="tastingLimit">{editor}</PremiumGuard> : editor;
+}

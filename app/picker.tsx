@@ -1,0 +1,1 @@
+export { CataloguePickerScreen as default } from '@/components/catalogue/picker/CataloguePickerScreen';

@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { CigarIllustration } from '@/components/catalogue/CigarIllustration';
+import { AppText } from '@/components/ui/AppText';
+import { Screen } from '@/components/ui/screen/Screen';
+import { ScreenFooter } from '@/components/ui/screen/ScreenFooter';
+import { spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { EMBLEM_CIGAR } from '@/services/illustration/cigarGeometry';
+
+interface HeroScreenProps {
+  title: string;
+  subtitle: string;
+  leading?: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** A screen whose header extends into a dark panel with the app's emblem. */
+export function HeroScreen({
+  title,
+  subtitle,
+  leading = null,
+  footer,
+  children,
+}: HeroScreenProps): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <Screen title="" leading={leading}>
+      <ScrollView bounces={false}>
+        <View style={styles.hero}>
+          <View style={styles.emblem}>
+            <CigarIllustration cigar={EMBLEM_CIGAR} smokedThirds={0.5} />
+          </View>
+          <AppText variant="tabTitle" color="headerText" align="center" role="heading">
+            {title}
+          </AppText>
+          <AppText color="headerTextSecondary" align="center">
+            {subtitle}
+          </AppText>
+        </View>
+        <View style={styles.content}>{children}</View>
+      </ScrollView>
+      <ScreenFooter>{footer}</ScreenFooter>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  hero: {
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xxl,
+    paddingBottom: spacing.xl,
+    backgroundColor: colors.headerBackground,
+  },
+  emblem: { width: 256 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}));

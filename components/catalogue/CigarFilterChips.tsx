@@ -1,0 +1,77 @@
+import { uniq, uniqBy } from 'es-toolkit';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { FilterChip } from '@/components/ui/FilterChip';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { CatalogueCigar } from '@/services/api/schema.gen';
+import type { CigarFilter } from '@/services/catalogue/cigars';
+import { joinCaption } from '@/services/locale/formatter';
+import { sortByText } from '@/services/text/sortKey';
+
+interface CigarFilterChipsProps {
+  cigars: readonly CatalogueCigar[];
+  filter: CigarFilter;
+  matchCount: number;
+  onChange: (filter: CigarFilter) => void;
+}
+
+export function CigarFilterChips({
+  cigars,
+  filter,
+  matchCount,
+  onChange,
+}: CigarFilterChipsProps): ReactElement {
+  const { t, formatCountry, formatNumber } = useFormatter();
+
+  const countryOptions = useMemo(
+    () =>
+      uniq(cigars.map((cigar) => cigar.country)).map((code) => ({
+        value: code,
+        label: formatCountry(code),
+      })),
+    [cigars, formatCountry],
+  );
+
+  // Some brand names exist in several countries.
+  const isCountryAmbiguous = countryOptions.length > 1 && filter.country === null;
+  const brandOptions = useMemo(() => {
+    const options = uniqBy(cigars, (cigar) => cigar.brandId)
+      .filter((cigar) => filter.country === null || cigar.country === filter.country)
+      .map(({ brandId, brand, country }) => ({
+        value: brandId,
+        label: joinCaption(brand, isCountryAmbiguous && formatCountry(country)),
+      }));
+    return sortByText(options, (option) => option.label);
+  }, [cigars, filter.country, isCountryAmbiguous, formatCountry]);
+
+  return (
+    <ChipRow>
+      {countryOptions.length > 1 && (
+        <FilterChip
+          label={t('cigar.country')}
+          anyLabel={t('picker.allCountries')}
+          options={countryOptions}
+          value={filter.country}
+          onSelect={(country) => onChange({ ...filter, country, brandId: null })}
+        />
+      )}
+      <FilterChip
+        label={t('cigar.brand')}
+        anyLabel={t('picker.allBrands')}
+        options={brandOptions}
+        value={filter.brandId}
+        onSelect={(brandId) => onChange({ ...filter, brandId })}
+      />
+      <AppText variant="caption" color="textSecondary" align="right" style={styles.matchCount}>
+        {t('cigar.count', { count: matchCount, formattedCount: formatNumber(matchCount) })}
+      </AppText>
+    </ChipRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  matchCount: { flexGrow: 1 },
+});

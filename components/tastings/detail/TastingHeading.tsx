@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ScoreRing } from '@/components/tastings/ScoreRing';
+import { AppText } from '@/components/ui/AppText';
+import { spacing } from '@/constants/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import { joinCaption } from '@/services/locale/formatter';
+import type { Tasting } from '@/services/tastings/tasting';
+
+export function TastingHeading({ tasting }: { tasting: Tasting }): ReactElement {
+  const { t, formatCountry, formatLongDate } = useFormatter();
+  const pairing = tasting.pairing.trim();
+
+  return (
+    <View style={styles.heading}>
+      <View style={styles.texts}>
+        <AppText variant="label" color="accentText">
+          {joinCaption(tasting.brand, formatCountry(tasting.country))}
+        </AppText>
+        <AppText variant="pageTitle" role="heading">
+          {tasting.name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {joinCaption(
+            formatLongDate(tasting.tastedOn),
+            pairing && t('detail.pairedWith', { pairing }),
+          )}
+        </AppText>
+      </View>
+      <ScoreRing finalScore={tasting.finalScore} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xs,
+    paddingTop: spacing.sm,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { SearchField } from '@/components/ui/SearchField';
+import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
+import { useStores } from '@/hooks/useStores';
+import { tastingSearchIndex, type TastingFilter } from '@/services/tastings/findTastings';
+import { selectSortField, SORT_FIELDS, type TastingSort } from '@/services/tastings/sortTastings';
+import type { Tasting } from '@/services/tastings/tasting';
+
+const DIRECTION_ICONS = { ascending: 'arrowUp', descending: 'arrowDown' } as const;
+
+function SortChip({ field }: { field: TastingSort['field'] }): ReactElement {
+  const { t } = useTranslation();
+  const { settings } = useStores();
+  const handleSaveError = useSaveErrorHandler();
+  const sort = useStore(settings, (state) => state.tastingSort);
+  const isSelected = field === sort.field;
+  const label = t(`journal.sortFields.${field}`);
+
+  return (
+    <Chip
+      label={label}
+      accessibilityLabel={t(`journal.sortLabels.${isSelected ? sort.direction : 'inactive'}`, {
+        field: label,
+      })}
+      trailingIcon={isSelected ? DIRECTION_ICONS[sort.direction] : undefined}
+      isSelected={isSelected}
+      onPress={() =>
+        settings
+          .update(({ tastingSort }) => ({ tastingSort: selectSortField(tastingSort, field) }))
+          .catch(handleSaveError)
+      }
+    />
+  );
+}
+
+interface JournalToolbarProps {
+  tastings: readonly Tasting[];
+  filter: TastingFilter;
+  onChangeFilter: (filter: TastingFilter) => void;
+}
+
+export function JournalToolbar({
+  tastings,
+  filter,
+  onChangeFilter,
+}: JournalToolbarProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <SearchField
+        label={t('journal.search')}
+        query={filter.query}
+        onChangeQuery={(query) => onChangeFilter({ ...filter, query })}
+        onFocus={() => tastingSearchIndex.addItems(tastings)}
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <ChipRow>
+          {SORT_FIELDS.map((field) => (
+            <SortChip key={field} field={field} />
+          ))}
+          <Chip
+            label=""
+            accessibilityLabel={t('journal.favouritesOnly')}
+            icon={filter.isFavouritesOnly ? 'heartFilled' : 'heart'}
+            isSelected={filter.isFavouritesOnly}
+            onPress={() =>
+              onChangeFilter({ ...filter, isFavouritesOnly: !filter.isFavouritesOnly })
+            }
+          />
+        </ChipRow>
+      </ScrollView>
+    </>
+  );
+}
