@@ -1,0 +1,47 @@
+import type { ModalProps } from 'react-native';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// The router's testing library installs this mock, which lacks `useReducedMotion`.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+jest.mock('expo-localization', () => {
+  const locales = [{ languageCode: 'en', regionCode: 'IE', currencyCode: 'EUR' }];
+  return { useLocales: jest.fn(() => locales) };
+});
+
+// The real component loads its font asynchronously, outside `act`.
+jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'MaterialIcon');
+
+// FlashList's own jestSetup replaces the list with an export that no longer exists.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measureViewport = () => ({ x: 0, y: 0, width: 400, height: 900 });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measureViewport,
+    measureFirstChildLayout: measureViewport,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
+  };
+});
+
+// React Native's mock never calls `onDismiss`, which iOS does once a modal has closed.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useRef } = jest.requireActual('react');
+
+  function MockModal({ visible, onDismiss, ...props }: ModalProps) {
+    const wasVisible = useRef(visible);
+    useEffect(() => {
+      if (wasVisible.current && !visible && process.env.EXPO_OS === 'ios') onDismiss?.();
+      wasVisible.current = visible;
+    });
+    return visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: MockModal };
+});
