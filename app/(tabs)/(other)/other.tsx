@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/NotFoundScreen';
+export { OtherScreen as default } from '@/components/other/OtherScreen';

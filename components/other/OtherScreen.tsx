@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Group } from '@/components/ui/Group';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/screen/Screen';
+import { ScrollBody } from '@/components/ui/screen/ScrollBody';
+
+import { LinkRow } from './LinkRow';
+
+export function OtherScreen(): ReactElement {
+  const { t } = useTranslation();
+
+  const settingsButton = (
+    <IconButton
+      icon="settings"
+      label={t('reference.titles.settings')}
+      onPress={() => router.navigate('/settings')}
+    />
+  );
+
+  return (
+    <Screen title={t('app.tabs.other')} isTabRoot trailing={settingsButton}>
+      <ScrollBody>
+        <Group label={t('reference.groups.collection')}>
+          <LinkRow
+            icon="bookmark"
+            label={t('reference.titles.toTry')}
+            href="/to-try"
+            paywallReason="toTry"
+          />
+          <LinkRow
+            icon="humidor"
+            label={t('reference.titles.humidor')}
+            href="/humidor"
+            paywallReason="humidor"
+          />
+          <LinkRow
+            icon="cloud"
+            label={t('reference.titles.cloud')}
+            href="/cloud"
+            paywallReason="cloud"
+          />
+          <LinkRow
+            icon="chat"
+            label={t('reference.titles.chat')}
+            href="/chat"
+            paywallReason="chat"
+          />
+        </Group>
+        <Group label={t('reference.groups.tuscan')}>
+          <LinkRow icon="book" label={t('reference.titles.tuscanGuide')} href="/article/tuscan" />
+          <LinkRow icon="list" label={t('reference.titles.tuscanList')} href="/tuscan-list" />
+          <LinkRow
+            icon="euro"
+            label={t('reference.titles.tuscanPricesInItaly')}
+            href="/tuscan-prices"
+          />
+        </Group>
+        <Group label={t('reference.groups.reference')}>
+          <LinkRow icon="drop" label={t('reference.titles.humidorGuide')} href="/article/humidor" />
+          <LinkRow icon="drink" label={t('reference.titles.pairings')} href="/article/pairings" />
+          <LinkRow icon="premium" label={t('reference.titles.best2015')} href="/best-2015" />
+          <LinkRow
+            icon="ruler"
+            label={t('reference.titles.classification')}
+            href="/classification"
+            paywallReason="classification"
+          />
+          <LinkRow
+            icon="search"
+            label={t('reference.titles.completeList')}
+            href="/complete-list"
+            paywallReason="completeList"
+          />
+          <LinkRow
+            icon="table"
+            label={t('reference.titles.italianPrices')}
+            href="/italian-prices"
+            paywallReason="italianPrices"
+          />
+        </Group>
+      </ScrollBody>
+    </Screen>
+  );
+}
