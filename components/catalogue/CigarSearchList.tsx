@@ -1,6 +1,8 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LatestScoreTag } from '@/components/statistics/LatestScoreTag';
+import { useLatestScores } from '@/components/statistics/useLatestScores';
 import { ListBody } from '@/components/ui/screen/ListBody';
 import { SearchField } from '@/components/ui/SearchField';
 import type { CatalogueCigar } from '@/services/api/schema.gen';
@@ -24,6 +26,7 @@ export function CigarSearchList({
   renderNoResults,
 }: CigarSearchListProps): ReactElement {
   const { t } = useTranslation();
+  const latestScores = useLatestScores();
   const [filter, setFilter] = useState(NO_FILTER);
   const appliedFilter = useDeferredValue(filter);
   const matches = useMemo(() => filterCigars(cigars, appliedFilter), [cigars, appliedFilter]);
@@ -51,7 +54,13 @@ export function CigarSearchList({
       data={matches}
       scrollResetKey={JSON.stringify(appliedFilter)}
       keyExtractor={(cigar) => cigar.id}
-      renderItem={({ item: cigar }) => <CigarCard cigar={cigar} onPress={() => onSelect(cigar)} />}
+      renderItem={({ item: cigar }) => (
+        <CigarCard
+          cigar={cigar}
+          trailing={<LatestScoreTag score={latestScores.get(cigar.id)} />}
+          onPress={() => onSelect(cigar)}
+        />
+      )}
       ListEmptyComponent={renderNoResults(appliedFilter, () => setFilter(NO_FILTER))}
     />
   );

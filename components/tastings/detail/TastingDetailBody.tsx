@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { TastingHistory } from '@/components/statistics/CigarHistory';
 import { PhaseChart } from '@/components/tastings/PhaseChart';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -42,6 +43,7 @@ export function TastingDetailBody({ tasting }: { tasting: Tasting }): ReactEleme
       )}
       <FactGrid facts={listTastingFacts(tasting, formatter)} />
       <PhaseNotesGroup phases={tasting.phases} />
+      <TastingHistory tasting={tasting} />
       <TastingActions tasting={tasting} />
     </ScrollBody>
   );
