@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { useAutoSync } from './useAutoSync';
 import { useResumeEffect } from './useResumeEffect';
 import { useStores } from './useStores';
 
@@ -12,4 +13,5 @@ export function useBackgroundTasks(): void {
   }, [catalogue]);
   useResumeEffect(entitlement.refreshEntitlement);
   useResumeEffect(cigarReports.sendPendingReports);
+  useAutoSync();
 }

@@ -14,6 +14,7 @@ export async function loadStores(stores: Stores, services: Services): Promise<vo
     stores.tastings.load(),
     stores.listItems.load(),
     stores.session.load(),
+    stores.sync.load(),
     stores.chatPreferences.load(),
   ]);
 

@@ -19,6 +19,8 @@ interface RecordCounts {
   unreadableCount: number;
 }
 
+type ChangeListener<Item> = (record: Item, previous: Item | undefined) => void;
+
 /** A live record is one that is not deleted; a pending one awaits upload. */
 export interface RecordStore<Item> extends ReadonlyStore<RecordCounts> {
   load: () => Promise<void>;
@@ -29,6 +31,10 @@ export interface RecordStore<Item> extends ReadonlyStore<RecordCounts> {
   /** Returns the same array until a record changes. */
   getLiveRecords: () => readonly Item[];
   getPendingRecords: () => Item[];
+  /** Whether a stored value with this id failed to load. `writeRecords` skips such a record. */
+  isUnreadable: (id: string) => boolean;
+  /** Calls `listener` for each record loaded or written. Returns the function that unsubscribes. */
+  subscribeToChanges: (listener: ChangeListener<Item>) => () => void;
   /**
    * Writes the returned records as they are. `resolveRecords` runs after all earlier writes, so
    * what it reads is current. Subscribers see the records once the write has succeeded.
@@ -50,6 +56,7 @@ export function createRecordStore<Item extends SyncedRecord>(
   }));
   const recordStorage = createRecordStorage(storage, keyPrefix, schema);
   const writeMutex = new Mutex();
+  const changeListeners = new Set<ChangeListener<Item>>();
 
   // Mutated in place, not copied, so that a save costs the same at any archive size.
   const allRecords = new Map<string, Item>();
@@ -60,11 +67,13 @@ export function createRecordStore<Item extends SyncedRecord>(
 
   function publishRecords(records: Item[]): void {
     for (const record of records) {
+      const previous = allRecords.get(record.id);
       allRecords.set(record.id, record);
       if (record.deleted) liveRecords.delete(record.id);
       else liveRecords.set(record.id, record);
       if (record.syncState === 'synced') pendingRecords.delete(record.id);
       else pendingRecords.set(record.id, record);
+      changeListeners.forEach((listener) => listener(record, previous));
     }
     liveRecordsSnapshot = null;
     store.setState({
@@ -107,6 +116,11 @@ export function createRecordStore<Item extends SyncedRecord>(
     getAllRecords: () => [...allRecords.values()],
     getLiveRecords: () => (liveRecordsSnapshot ??= [...liveRecords.values()]),
     getPendingRecords: () => [...pendingRecords.values()],
+    isUnreadable: (id) => unreadableIds.has(id),
+    subscribeToChanges(listener) {
+      changeListeners.add(listener);
+      return () => changeListeners.delete(listener);
+    },
     writeRecords,
     updateRecord: (id, getChanges) =>
       writeRecords(() => {

@@ -11,6 +11,8 @@ import { createPersistedStore, type PersistedStore } from './persistedStore';
 import { createRouteCallbackStore, type RouteCallbackStore } from './routeCallbackStore';
 import { createSessionStore, type SessionStore } from './sessionStore';
 import { createSnackbarStore, type SnackbarStore } from './snackbarStore';
+import { createAutoSync, type AutoSync } from './sync/autoSync';
+import { createSyncStore, type SyncStore } from './sync/syncStore';
 import { createTastingStore, type TastingStore } from './tastingStore';
 
 export interface Stores {
@@ -22,6 +24,8 @@ export interface Stores {
   drafts: DraftStore;
   listItems: ListItemStore;
   session: SessionStore;
+  sync: SyncStore;
+  autoSync: AutoSync;
   chatPreferences: ChatPreferencesStore;
   snackbar: SnackbarStore;
   routeCallbacks: RouteCallbackStore;
@@ -29,6 +33,10 @@ export interface Stores {
 
 export function createStores(services: Services): Stores {
   const entitlement = createEntitlementStore(services);
+  const tastings = createTastingStore(services, entitlement);
+  const listItems = createListItemStore(services);
+  const session = createSessionStore(services);
+  const sync = createSyncStore(services, session, { tastings, listItems });
   return {
     settings: createPersistedStore(services, {
       key: 'settings',
@@ -38,10 +46,12 @@ export function createStores(services: Services): Stores {
     entitlement,
     catalogue: createCatalogueStore(services),
     cigarReports: createCigarReportStore(services),
-    tastings: createTastingStore(services, entitlement),
+    tastings,
     drafts: createDraftStore(services),
-    listItems: createListItemStore(services),
-    session: createSessionStore(services),
+    listItems,
+    session,
+    sync,
+    autoSync: createAutoSync({ sync, session, entitlement, tastings, listItems }),
     chatPreferences: createChatPreferencesStore(services),
     snackbar: createSnackbarStore(),
     routeCallbacks: createRouteCallbackStore(),

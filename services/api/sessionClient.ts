@@ -23,11 +23,19 @@ export interface SessionClient {
   signOut: () => Promise<void>;
   deleteAccount: (password: string) => Promise<void>;
   /** Resolves to null if the archive still has `etag`. */
-  getArchive: (cursor: string | null, etag: string | null) => Promise<WithEtag<ArchivePage> | null>;
-  putArchive: (changes: ArchiveChanges, etag: string) => Promise<WithEtag<ArchiveWriteResult>>;
-  getMissingPhotoKeys: () => Promise<string[]>;
-  getPhoto: (key: string) => Promise<ArrayBuffer>;
-  putPhoto: (key: string, content: ArrayBuffer) => Promise<void>;
+  getArchive: (
+    cursor: string | null,
+    etag: string | null,
+    signal?: AbortSignal,
+  ) => Promise<WithEtag<ArchivePage> | null>;
+  putArchive: (
+    changes: ArchiveChanges,
+    etag: string,
+    signal?: AbortSignal,
+  ) => Promise<WithEtag<ArchiveWriteResult>>;
+  getMissingPhotoKeys: (signal?: AbortSignal) => Promise<string[]>;
+  getPhoto: (key: string, signal?: AbortSignal) => Promise<ArrayBuffer>;
+  putPhoto: (key: string, content: ArrayBuffer, signal?: AbortSignal) => Promise<void>;
   getChatMessages: (query: { since?: string; before?: string }) => Promise<ChatPage>;
   createChatMessage: (message: NewChatMessage) => Promise<ChatMessage>;
   reportChatMessage: (messageId: string) => Promise<void>;
@@ -53,42 +61,46 @@ export function createSessionClient(
       await http.delete('/account', { data: { password } });
     },
 
-    async getArchive(cursor, etag) {
+    async getArchive(cursor, etag, signal) {
       const response = await http.get<ArchivePage>('/archive', {
         params: { since: cursor },
         headers: { 'If-None-Match': etag },
         timeout: TRANSFER_TIMEOUT_MS,
+        signal,
         validateStatus: isOkOrNotModified,
       });
       if (response.status === 304) return null;
       return { ...response.data, etag: String(response.headers.etag) };
     },
 
-    async putArchive(changes, etag) {
+    async putArchive(changes, etag, signal) {
       const response = await http.put<ArchiveWriteResult>('/archive', changes, {
         headers: { 'If-Match': etag },
         timeout: TRANSFER_TIMEOUT_MS,
+        signal,
       });
       return { ...response.data, etag: String(response.headers.etag) };
     },
 
-    async getMissingPhotoKeys() {
-      const response = await http.get<MissingPhotos>('/archive/missing-photos');
+    async getMissingPhotoKeys(signal) {
+      const response = await http.get<MissingPhotos>('/archive/missing-photos', { signal });
       return response.data.keys;
     },
 
-    async getPhoto(key) {
+    async getPhoto(key, signal) {
       const response = await http.get<ArrayBuffer>(`/media/${key}`, {
         responseType: 'arraybuffer',
         timeout: TRANSFER_TIMEOUT_MS,
+        signal,
       });
       return response.data;
     },
 
-    async putPhoto(key, content) {
+    async putPhoto(key, content, signal) {
       await http.put(`/media/${key}`, content, {
         headers: { 'Content-Type': 'image/jpeg' },
         timeout: TRANSFER_TIMEOUT_MS,
+        signal,
       });
     },
 

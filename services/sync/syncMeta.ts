@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+export const syncMetaSchema = z.object({
+  /** The account that this phone's records belong to. Null until the first sync. */
+  userId: z.string().nullable(),
+  lastSyncAt: z.iso.datetime().nullable(),
+  cursor: z.string().nullable(),
+  /** Null until a download has reached its last page. */
+  remoteEtag: z.string().nullable(),
+  /** Records before `cursor` whose server copy this phone could not store. */
+  skippedIds: z.array(z.string()),
+});
+
+export type SyncMeta = z.infer<typeof syncMetaSchema>;
+
+export const INITIAL_SYNC_META: SyncMeta = {
+  userId: null,
+  lastSyncAt: null,
+  cursor: null,
+  remoteEtag: null,
+  skippedIds: [],
+};
+
+export function needsConsent(meta: SyncMeta, signedInUserId: string): boolean {
+  return meta.userId !== null && meta.userId !== signedInUserId;
+}

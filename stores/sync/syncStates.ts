@@ -1,0 +1,45 @@
+import { chunk } from 'es-toolkit';
+
+import type { SyncedRecord } from '@/services/records/syncedRecord';
+import type { RecordStore } from '@/stores/recordStore';
+
+import type { LocalArchive, SyncRun } from './syncRun';
+
+// Bounds the size of one native write, and the time for which it blocks a user's save.
+const WRITE_BATCH_SIZE = 500;
+
+/** A record that was edited since its version in `uploadedRecords` stays dirty. */
+export async function markSynced<Item extends SyncedRecord>(
+  { summary }: SyncRun,
+  store: RecordStore<Item>,
+  uploadedRecords: Item[],
+): Promise<void> {
+  await store.writeRecords(() =>
+    uploadedRecords.map((uploaded) => {
+      const current = store.getRecord(uploaded.id) ?? uploaded;
+      const syncState = current.updatedAt === uploaded.updatedAt ? 'synced' : 'dirty';
+      return { ...current, syncState };
+    }),
+  );
+  summary.uploadedRecordCount += uploadedRecords.length;
+}
+
+/** Keeps `updatedAt`, so that a record uploaded again never beats a later edit. */
+export async function markDirty<Item extends SyncedRecord>(
+  store: RecordStore<Item>,
+  records: Item[],
+): Promise<void> {
+  const syncedRecords = records.filter((record) => record.syncState === 'synced');
+  for (const batch of chunk(syncedRecords, WRITE_BATCH_SIZE)) {
+    await store.writeRecords(() =>
+      batch.map((record) => ({ ...(store.getRecord(record.id) ?? record), syncState: 'dirty' })),
+    );
+  }
+}
+
+/** Makes the next sync exchange every record. The cursor is cleared last, in case of a crash. */
+export async function resetSyncState({ tastings, listItems, meta }: LocalArchive): Promise<void> {
+  await markDirty(tastings, tastings.getAllRecords());
+  await markDirty(listItems, listItems.getAllRecords());
+  await meta.update(() => ({ cursor: null, remoteEtag: null, skippedIds: [] }));
+}
