@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ShareTastingButton } from '@/components/sharing/ShareTastingButton';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/screen/Screen';
 import type { Tasting } from '@/services/tastings/tasting';
@@ -18,7 +19,12 @@ export function TastingDetailScreen({ tasting }: { tasting: Tasting }): ReactEle
   return (
     <Screen
       title={t('detail.title')}
-      trailing={<IconButton icon="edit" label={t('detail.editEntry')} onPress={openEditor} />}
+      trailing={
+        <>
+          <ShareTastingButton tastingId={tasting.id} />
+          <IconButton icon="edit" label={t('detail.editEntry')} onPress={openEditor} />
+        </>
+      }
     >
       <TastingDetailBody tasting={tasting} />
     </Screen>

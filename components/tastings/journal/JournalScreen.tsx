@@ -40,6 +40,14 @@ export function JournalScreen(): ReactElement {
     <Screen
       isTabRoot
       title={t('app.tabs.journal')}
+      leading={
+        <IconButton
+          icon="pdf"
+          label={t('sharing.pdf.export')}
+          isDisabled={!hasTastings}
+          onPress={() => router.navigate('/share/pdf')}
+        />
+      }
       trailing={
         <IconButton
           icon="statistics"
