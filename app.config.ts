@@ -24,7 +24,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true, RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
   },
   android: {
     package: APPLICATION_ID,
@@ -33,6 +37,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/monochrome-icon.png',
       backgroundColor: lightColors.headerBackground,
     },
+    // WRITE_EXTERNAL_STORAGE stays: the camera needs it on Android 9 and older.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -59,7 +64,6 @@ const config: ExpoConfig = {
         dark: { backgroundColor: darkColors.headerBackground },
       },
     ],
-    'expo-mail-composer',
     '@react-native-community/datetimepicker',
   ],
 };
