@@ -4,8 +4,8 @@ import { ScrollView, View } from 'react-native';
 import { CigarIllustration } from '@/components/catalogue/CigarIllustration';
 import { AppText } from '@/components/ui/AppText';
 import { Screen } from '@/components/ui/screen/Screen';
-import { ScreenFooter } from '@/components/ui/screen/ScreenFooter';
 import { spacing } from '@/constants/theme';
+import { useSafeBottom } from '@/hooks/useBottomInset';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { EMBLEM_CIGAR } from '@/services/illustration/cigarGeometry';
 
@@ -26,10 +26,11 @@ export function HeroScreen({
   children,
 }: HeroScreenProps): ReactElement {
   const styles = useStyles();
+  const paddingBottom = useSafeBottom();
 
   return (
     <Screen title="" leading={leading}>
-      <ScrollView bounces={false}>
+      <ScrollView bounces={false} contentContainerStyle={styles.page}>
         <View style={styles.hero}>
           <View style={styles.emblem}>
             <CigarIllustration cigar={EMBLEM_CIGAR} smokedThirds={0.5} />
@@ -42,13 +43,15 @@ export function HeroScreen({
           </AppText>
         </View>
         <View style={styles.content}>{children}</View>
+        {/* Scrolls with the page, so that a small phone shows the price before the button. */}
+        <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
       </ScrollView>
-      <ScreenFooter>{footer}</ScreenFooter>
     </Screen>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  page: { flexGrow: 1 },
   hero: {
     alignItems: 'center',
     gap: spacing.xs,
@@ -57,5 +60,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.headerBackground,
   },
   emblem: { width: 256 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -38,11 +38,9 @@ export function Chip({
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        {label !== '' && (
-          <AppText variant="captionStrong" color={color} style={styles.label}>
-            {label}
-          </AppText>
-        )}
+        <AppText variant="captionStrong" color={color} style={styles.label}>
+          {label}
+        </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
       </View>
     </Touchable>

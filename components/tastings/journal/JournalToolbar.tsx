@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
+import { Icon } from '@/components/ui/Icon';
 import { SearchField } from '@/components/ui/SearchField';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, sizes, spacing } from '@/constants/theme';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useStores } from '@/hooks/useStores';
+import { createThemedStyles } from '@/hooks/useTheme';
 import { tastingSearchIndex, type TastingFilter } from '@/services/tastings/findTastings';
 import { selectSortField, SORT_FIELDS, type TastingSort } from '@/services/tastings/sortTastings';
 import type { Tasting } from '@/services/tastings/tasting';
@@ -51,35 +55,50 @@ export function JournalToolbar({
   onChangeFilter,
 }: JournalToolbarProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
+  const { isFavouritesOnly } = filter;
 
   return (
     <>
-      <SearchField
-        label={t('journal.search')}
-        query={filter.query}
-        onChangeQuery={(query) => onChangeFilter({ ...filter, query })}
-        onFocus={() => tastingSearchIndex.addItems(tastings)}
-      />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        <ChipRow>
-          {SORT_FIELDS.map((field) => (
-            <SortChip key={field} field={field} />
-          ))}
-          <Chip
-            label=""
-            accessibilityLabel={t('journal.favouritesOnly')}
-            icon={filter.isFavouritesOnly ? 'heartFilled' : 'heart'}
-            isSelected={filter.isFavouritesOnly}
-            onPress={() =>
-              onChangeFilter({ ...filter, isFavouritesOnly: !filter.isFavouritesOnly })
-            }
+      <View style={styles.searchRow}>
+        <View style={styles.search}>
+          <SearchField
+            label={t('journal.search')}
+            query={filter.query}
+            onChangeQuery={(query) => onChangeFilter({ ...filter, query })}
+            onFocus={() => tastingSearchIndex.addItems(tastings)}
           />
-        </ChipRow>
-      </ScrollView>
+        </View>
+        <Touchable
+          aria-label={t('journal.favouritesOnly')}
+          aria-selected={isFavouritesOnly}
+          onPress={() => onChangeFilter({ ...filter, isFavouritesOnly: !isFavouritesOnly })}
+          style={[styles.favourites, isFavouritesOnly && styles.selectedFavourites]}
+        >
+          <Icon
+            name={isFavouritesOnly ? 'heartFilled' : 'heart'}
+            color={isFavouritesOnly ? 'onPrimary' : 'primary'}
+          />
+        </Touchable>
+      </View>
+      <ChipRow>
+        {SORT_FIELDS.map((field) => (
+          <SortChip key={field} field={field} />
+        ))}
+      </ChipRow>
     </>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  searchRow: { flexDirection: 'row', gap: spacing.sm },
+  search: { flex: 1 },
+  favourites: {
+    width: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.input,
+    backgroundColor: colors.inputBackground,
+  },
+  selectedFavourites: { backgroundColor: colors.primary },
+}));

@@ -34,9 +34,9 @@ export function PhaseHeading({ phase, score, onClearScore }: PhaseHeadingProps):
         role="link"
         aria-label={t('sheet.guideLabel', { phaseName })}
         onPress={() => router.navigate(`/lesson/${ARTICLE_IDS[phase]}`)}
-        style={[styles.control, styles.shrinkable]}
+        style={[styles.control, styles.title]}
       >
-        <AppText variant="cardTitle" style={styles.shrinkable}>
+        <AppText variant="cardTitle" style={styles.name}>
           {phaseName}
         </AppText>
         <Icon name="info" size={16} color="accentText" />
@@ -74,5 +74,6 @@ const styles = StyleSheet.create({
   },
   control: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 6 },
   clearButton: { minWidth: sizes.touchTarget, justifyContent: 'center' },
-  shrinkable: { flexShrink: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
+  name: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { FormBody } from '@/components/ui/screen/FormBody';
 import { Screen } from '@/components/ui/screen/Screen';
 import { Touchable } from '@/components/ui/Touchable';
 import { FIXED_SIZE_FONT_SCALE, sizes, spacing } from '@/constants/theme';
+import { useDeferredSync } from '@/hooks/useAutoSync';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { PHASES } from '@/services/tastings/phases';
@@ -29,6 +30,7 @@ export function TastingSheetScreen({ initialTasting }: { initialTasting: Tasting
   const [sheet] = useState(() => createSheetStore(initialTasting, tastings, crashReporter));
 
   useEffect(() => sheet.subscribeToRecord(), [sheet]);
+  useDeferredSync();
 
   const doneButton = (
     <Touchable onPress={goBack} style={styles.doneButton}>
