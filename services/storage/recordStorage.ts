@@ -1,5 +1,5 @@
 import { chunk } from 'es-toolkit';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { KeyValueStorage } from './keyValueStorage';
 import { deserializeValue, serializeValue } from './serialization';
@@ -23,8 +23,11 @@ interface RecordStorage<Item> {
 export function createRecordStorage<Item extends { id: string }>(
   storage: KeyValueStorage,
   keyPrefix: string,
-  schema: z.ZodType<Item>,
+  recordSchema: z.ZodType<Item>,
 ): RecordStorage<Item> {
+  // Compiled, because every record is validated at launch.
+  const schema = z.compile(recordSchema);
+
   async function readBatch(keys: string[], result: ReadResult<Item>): Promise<void> {
     try {
       const entries = await storage.multiGet(keys);

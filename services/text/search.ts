@@ -3,11 +3,14 @@ import { foldText } from './characters';
 // "No. 4", "N.4", "N°4", "Nr 4" and "#4".
 const NUMBER_PREFIX = /(?:\bn[or]?[.°]*|#)\s*(?=\d)/g;
 const PUNCTUATION = /[!-/:-@[-`{-~¡-¿\u2010-\u2027]+/g;
+// Tasters write "D4" for "Serie D No. 4".
+const LETTER_BEFORE_DIGIT = /[a-z](?=\d)/g;
 const WHITESPACE = /\s+/;
 
 function splitWords(text: string, punctuationReplacement: string): string[] {
   return foldText(text)
     .replace(NUMBER_PREFIX, ' no ')
+    .replace(LETTER_BEFORE_DIGIT, '$& ')
     .replace(PUNCTUATION, punctuationReplacement)
     .split(WHITESPACE);
 }
