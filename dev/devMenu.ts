@@ -23,8 +23,10 @@ export function registerDevMenu(services: Services, billing: FakeBilling): void 
   }
 
   if (Platform.OS === 'web') {
-    // A browser has no developer menu, so its console gets the same entries.
+    // A browser has no developer menu, so its console gets the same entries, and the services
+    // themselves for simulating any other failure.
     Object.assign(globalThis, {
+      devServices: services,
       devMenu: { refuseNextPurchase, expirePremium, loadSampleTastings },
     });
     return;

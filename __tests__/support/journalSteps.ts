@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { sortByRowIndex } from './listOrder';
 import { advanceTime, pressButton, typeText } from './renderApp';
@@ -44,4 +45,8 @@ export function getListedScores() {
   return sortByRowIndex(screen.queryAllByLabelText(/final score/i)).map(
     (score) => score.props.children,
   );
+}
+
+export function getDisplayedPhotoUris() {
+  return screen.UNSAFE_queryAllByType(Image).map((image) => image.props.source.uri);
 }

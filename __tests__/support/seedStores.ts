@@ -22,9 +22,9 @@ export async function launchStores(services: Services) {
   return stores;
 }
 
-/** Launches the stores and writes `state` through them. The age is already confirmed. */
+/** Writes `state` to a phone with empty storage and returns its stores. The age is confirmed. */
 export async function seedStores(services: Services, state: DeviceState) {
-  const stores = await launchStores(services);
+  const stores = createStores(services);
   await stores.settings.update(() => ({ hasConfirmedAge: true, ...state.settings }));
   await stores.tastings.writeRecords(() => state.tastings ?? []);
   await stores.listItems.writeRecords(() => state.listItems ?? []);

@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
+
+import { createFakeServices } from '@/dev/fakes/fakeServices';
+import { createPhotoFields } from '@/services/tastings/tasting';
+
+import { buildTasting } from '../support/builders';
+import { launchApp, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import { seedStores } from '../support/seedStores';
+
+test('confirming the age on first launch opens My Cigars', async () => {
+  await launchApp(createFakeServices());
+
+  await pressButton('I am of legal age');
+
+  expect(screen.getByText('No cigars yet — add your first tasting.')).toBeVisible();
+});
+
+test('the welcome screen does not return after a restart', async () => {
+  const services = await renderApp({ settings: { hasConfirmedAge: false } });
+  await pressButton('I am of legal age');
+
+  await restartApp(services);
+
+  expect(screen.getByRole('heading', { name: 'My Cigars' })).toBeVisible();
+});
+
+test('a deep link does not skip the age confirmation', async () => {
+  await launchApp(createFakeServices(), '/editor');
+
+  expect(screen.getByText('Smoking seriously harms health')).toBeVisible();
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
+test.each(['/no-such-page', '/tasting/unknown', '/sheet/unknown'])(
+  '%s offers the way back',
+  async (url) => {
+    await renderApp({ url });
+
+    await pressButton('Go back');
+
+    expect(screen.getByRole('heading', { name: 'My Cigars' })).toBeVisible();
+  },
+);
+
+test('a second tap on the active tab returns to its first screen', async () => {
+  await renderApp({ tastings: [buildTasting()] });
+  await pressButton(/Serie D No\. 4/);
+
+  await pressControl('tab', 'My Cigars');
+
+  expect(await screen.findByRole('heading', { name: 'My Cigars' })).toBeVisible();
+});
+
+test('storage that fails at launch can be retried', async () => {
+  const services = createFakeServices();
+  await seedStores(services, { tastings: [buildTasting({ name: 'Shorts' })] });
+  jest.spyOn(services.storage, 'getAllKeys').mockRejectedValueOnce(new Error('database is locked'));
+  await launchApp(services);
+  expect(screen.getByText('Your journal didn’t open')).toBeVisible();
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Shorts')).toBeVisible();
+});
+
+test('a rendering error is reported and replaced by an explanation', async () => {
+  const services = createFakeServices();
+  const error = new Error('invalid path');
+  const tasting = buildTasting(createPhotoFields(await services.photos.importPhoto('image.jpg')));
+  jest.spyOn(console, 'error').mockImplementation(noop);
+  jest.spyOn(services.photos, 'getPhotoUri').mockImplementation(() => {
+    throw error;
+  });
+
+  await renderApp({ services, tastings: [tasting] });
+
+  expect(screen.getByText('Something went wrong')).toBeVisible();
+  expect(services.crashReporter.errors).toEqual([error]);
+});
