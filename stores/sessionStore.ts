@@ -47,7 +47,7 @@ export function createSessionStore(services: Services): SessionStore {
       onUnauthorized() {
         // A late 401 for an earlier token must not end the current session.
         if (store.getState().session?.client !== client) return;
-        endSession({ hasExpired: true }).catch(crashReporter.reportError);
+        void endSession({ hasExpired: true });
       },
     });
     crashReporter.setUserId(user.id);
@@ -63,8 +63,9 @@ export function createSessionStore(services: Services): SessionStore {
   async function endSession({ hasExpired }: { hasExpired: boolean }): Promise<void> {
     store.setState({ session: null, hasExpired });
     crashReporter.setUserId(null);
-    await tokenStorage.clearToken();
-    await storedUser.update(() => ({ user: null }));
+    // Resuming needs both the token and the user, so either removal ends the session.
+    await tokenStorage.clearToken().catch(crashReporter.reportError);
+    await storedUser.update(() => ({ user: null })).catch(crashReporter.reportError);
   }
 
   async function resumeSession(user: User | null): Promise<void> {

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -22,8 +22,9 @@ import {
 
 import { EmailField, PasswordField } from './CredentialFields';
 import { FailureNotice } from './FailureNotice';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { FormIntroduction } from './FormIntroduction';
-import { useAccountRequest } from './useAccountRequest';
+import { useAccountSubmit } from './useAccountSubmit';
 
 export function SignInScreen({ initialMode }: { initialMode: SignInMode }): ReactElement {
   const { t } = useTranslation();
@@ -32,42 +33,33 @@ export function SignInScreen({ initialMode }: { initialMode: SignInMode }): Reac
   const isFocused = useIsFocused();
   const [mode, setMode] = useState(initialMode);
   const isSignUp = mode === 'signUp';
-  const { control, handleSubmit, formState, getValues, setError, clearErrors } = useForm({
+  const form = useForm({
     defaultValues: { nickname: '', email: '', password: '' },
     resolver: zodResolver(createSignInFormSchema(t, mode)),
   });
-  const { failure, trackRequest } = useAccountRequest(['nickname', 'email', 'password'], setError);
+  const { control } = form;
+  const { isDirty } = form.formState;
+  const email = useWatch({ control, name: 'email' });
+  const { submitForm, isSubmitting, failure } = useAccountSubmit(
+    form,
+    ['nickname', 'email', 'password'],
+    ({ nickname, ...credentials }) =>
+      isSignUp ? signUp({ nickname, ...credentials }) : signIn(credentials),
+  );
 
   useEffect(() => {
     if (isSignedIn && isFocused) goBack();
   }, [isSignedIn, isFocused]);
 
-  const sendRequest = handleSubmit(({ nickname, ...credentials }) =>
-    trackRequest(isSignUp ? signUp({ nickname, ...credentials }) : signIn(credentials)),
-  );
-
-  function submitForm(): void {
-    // The keyboard's return key stays enabled while the button is busy.
-    if (!formState.isSubmitting) void sendRequest();
-  }
-
   function switchMode(): void {
-    clearErrors();
+    form.clearErrors();
     setMode(isSignUp ? 'signIn' : 'signUp');
-  }
-
-  function openPasswordReset(): void {
-    router.navigate({ pathname: '/forgot-password', params: { email: getValues('email') } });
   }
 
   const footer = (
     <>
       {failure && <FailureNotice failure={failure} />}
-      <Button
-        label={t(`account.${mode}.action`)}
-        isBusy={formState.isSubmitting}
-        onPress={submitForm}
-      />
+      <Button label={t(`account.${mode}.action`)} isBusy={isSubmitting} onPress={submitForm} />
     </>
   );
 
@@ -114,11 +106,11 @@ export function SignInScreen({ initialMode }: { initialMode: SignInMode }): Reac
             />
           </>
         ) : (
-          <Button variant="plain" label={t('account.reset.link')} onPress={openPasswordReset} />
+          <ForgotPasswordButton email={email} />
         )}
         <Button variant="plain" label={t(`account.${mode}.switchMode`)} onPress={switchMode} />
       </FormBody>
-      <LeaveGuard hasUnsavedChanges={isSignUp && formState.isDirty && !isSignedIn} />
+      <LeaveGuard hasUnsavedChanges={isSignUp && isDirty && !isSignedIn} />
     </Screen>
   );
 }

@@ -76,6 +76,8 @@ export function createFakeApi(server: FakeServer, network: NetworkMonitor): ApiC
     async signUp(request) {
       await assertOnline(network);
       if (server.accountsByEmail.has(request.email)) throw new ApiError(409, 'email_taken');
+      const nicknames = [...server.accountsByEmail.values()].map(({ user }) => user.nickname);
+      if (nicknames.includes(request.nickname)) throw new ApiError(409, 'nickname_taken');
       return createSession(request);
     },
     async signIn(request) {

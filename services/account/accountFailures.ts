@@ -5,10 +5,8 @@ import type { SignUpRequest } from '@/services/api/schema.gen';
 
 const SECONDS_PER_MINUTE = 60;
 
-export type AccountField = keyof SignUpRequest;
-
 interface FieldFailure {
-  field: AccountField;
+  field: keyof SignUpRequest;
   message: string;
 }
 

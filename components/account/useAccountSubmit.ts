@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useServices } from '@/hooks/useServices';
+import { describeAccountError, type FormFailure } from '@/services/account/accountFailures';
+import { isRequestError } from '@/services/api/errors';
+
+interface AccountSubmit {
+  submitForm: () => void;
+  isSubmitting: boolean;
+  failure: FormFailure | null;
+}
+
+/** Shows a refusal under the one of `fields` that caused it, and any other error as `failure`. */
+export function useAccountSubmit<Values extends FieldValues>(
+  form: UseFormReturn<Values>,
+  fields: FieldPath<Values>[],
+  sendRequest: (values: Values) => Promise<void>,
+): AccountSubmit {
+  const { t } = useTranslation();
+  const { crashReporter } = useServices();
+  const [failure, setFailure] = useState<FormFailure | null>(null);
+  const { isSubmitting } = form.formState;
+
+  function showFailure(formFailure: FormFailure): void {
+    Keyboard.dismiss();
+    setFailure(formFailure);
+  }
+
+  function handleError(error: unknown): void {
+    if (!isRequestError(error)) crashReporter.reportError(error);
+    const description = describeAccountError(error, t);
+    if ('cause' in description) return showFailure(description);
+
+    const { message } = description;
+    const field = fields.find((name) => name === description.field);
+    if (field) form.setError(field, { message }, { shouldFocus: true });
+    else showFailure({ cause: 'server', message });
+  }
+
+  function submitForm(): void {
+    // The keyboard's return key stays enabled while the button is busy.
+    if (isSubmitting) return;
+    setFailure(null);
+    void form.handleSubmit((values) => sendRequest(values).catch(handleError))();
+  }
+
+  return { submitForm, isSubmitting, failure };
+}
