@@ -1,9 +1,10 @@
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { MenuRow } from '@/components/ui/MenuRow';
 import type { IconName } from '@/constants/icons';
-import { useIsPremium, useRequirePremium } from '@/hooks/usePremium';
+import { useOpenRoute } from '@/hooks/useOpenRoute';
+import { useIsPremium } from '@/hooks/usePremium';
 import type { PaywallReason } from '@/services/billing/premiumRules';
 
 interface LinkRowProps {
@@ -16,18 +17,14 @@ interface LinkRowProps {
 
 export function LinkRow({ icon, label, href, paywallReason }: LinkRowProps): ReactElement {
   const isPremium = useIsPremium();
-  const requirePremium = useRequirePremium();
-
-  function openRoute(): void {
-    router.navigate(href);
-  }
+  const openRoute = useOpenRoute();
 
   return (
     <MenuRow
       icon={icon}
       label={label}
       accessory={paywallReason && !isPremium ? 'lock' : 'chevron'}
-      onPress={paywallReason ? () => requirePremium(paywallReason, openRoute) : openRoute}
+      onPress={() => openRoute(href, paywallReason)}
     />
   );
 }

@@ -1,16 +1,33 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/ui/Group';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScrollBody } from '@/components/ui/screen/ScrollBody';
+import type { IconName } from '@/constants/icons';
+import { useCatalogue } from '@/hooks/useCatalogue';
+import { useFormatter } from '@/hooks/useFormatter';
+import type { Article } from '@/services/api/schema.gen';
+import { getArticlePaywallReason, listSectionArticles } from '@/services/catalogue/articles';
 
 import { LinkRow } from './LinkRow';
 
 export function OtherScreen(): ReactElement {
-  const { t } = useTranslation();
+  const { t, localizeText } = useFormatter();
+  const { articles } = useCatalogue();
+
+  function renderArticleRows(section: Article['section'], icon: IconName): ReactElement[] {
+    return listSectionArticles(articles, section).map((article) => (
+      <LinkRow
+        key={article.id}
+        icon={icon}
+        label={localizeText(article.title)}
+        href={`/article/${article.id}`}
+        paywallReason={getArticlePaywallReason(article)}
+      />
+    ));
+  }
 
   const settingsButton = (
     <IconButton
@@ -50,7 +67,7 @@ export function OtherScreen(): ReactElement {
           />
         </Group>
         <Group label={t('reference.groups.tuscan')}>
-          <LinkRow icon="book" label={t('reference.titles.tuscanGuide')} href="/article/tuscan" />
+          {renderArticleRows('tuscan', 'book')}
           <LinkRow icon="list" label={t('reference.titles.tuscanList')} href="/tuscan-list" />
           <LinkRow
             icon="euro"
@@ -59,9 +76,9 @@ export function OtherScreen(): ReactElement {
           />
         </Group>
         <Group label={t('reference.groups.reference')}>
-          <LinkRow icon="drop" label={t('reference.titles.humidorGuide')} href="/article/humidor" />
-          <LinkRow icon="drink" label={t('reference.titles.pairings')} href="/article/pairings" />
-          <LinkRow icon="premium" label={t('reference.titles.best2015')} href="/best-2015" />
+          {renderArticleRows('humidor', 'drop')}
+          {renderArticleRows('pairings', 'drink')}
+          <LinkRow icon="trophy" label={t('reference.titles.best2015')} href="/best-2015" />
           <LinkRow
             icon="ruler"
             label={t('reference.titles.classification')}

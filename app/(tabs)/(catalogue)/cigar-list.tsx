@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/NotFoundScreen';
+export { CigarListScreen as default } from '@/components/reference/countries/CigarListScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/app/NotFoundScreen';
+export { GuideScreen as default } from '@/components/reference/guide/GuideScreen';

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+
+export function NoResults({ onClearFilter }: { onClearFilter: () => void }): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon="search"
+      title={t('common.noResults')}
+      message={t('common.noResultsMessage')}
+      action={{ label: t('reference.showAll'), onPress: onClearFilter }}
+    />
+  );
+}
