@@ -43,13 +43,13 @@ export function OtherScreen(): ReactElement {
         <Group label={t('reference.groups.collection')}>
           <LinkRow
             icon="bookmark"
-            label={t('reference.titles.toTry')}
+            label={t('lists.toTry.title')}
             href="/to-try"
             paywallReason="toTry"
           />
           <LinkRow
             icon="humidor"
-            label={t('reference.titles.humidor')}
+            label={t('lists.humidor.title')}
             href="/humidor"
             paywallReason="humidor"
           />

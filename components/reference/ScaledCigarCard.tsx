@@ -34,6 +34,7 @@ export function ScaledCigarCard({
         <AppText variant="cardTitle" style={styles.title}>
           {title}
         </AppText>
+        {tag}
         <AppText variant="caption" color="textSecondary">
           {value}
         </AppText>
@@ -46,7 +47,6 @@ export function ScaledCigarCard({
           {caption}
         </AppText>
       )}
-      {tag && <View style={styles.tag}>{tag}</View>}
     </Card>
   );
 }
@@ -60,5 +60,4 @@ const styles = StyleSheet.create({
   },
   title: { flexGrow: 1, flexBasis: '45%' },
   backdrop: { minHeight: 0, padding: spacing.xs, borderRadius: radius.tile },
-  tag: { alignSelf: 'flex-start' },
 });

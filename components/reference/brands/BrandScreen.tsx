@@ -3,6 +3,8 @@ import { useMemo, type ReactElement } from 'react';
 import { ListHeader } from '@/components/reference/ListHeader';
 import { PageIntro } from '@/components/reference/PageIntro';
 import { ScaledCigarCard } from '@/components/reference/ScaledCigarCard';
+import { LatestScoreTag } from '@/components/statistics/LatestScoreTag';
+import { useLatestScores } from '@/components/statistics/useLatestScores';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { RowAccessory } from '@/components/ui/RowAccessory';
@@ -26,6 +28,7 @@ export function BrandScreen({ brand }: { brand: Brand }): ReactElement {
   const { t, formatCountry, formatSize, localizeText } = formatter;
   const catalogue = useCatalogue();
   const openCigar = useOpenCigar();
+  const latestScores = useLatestScores();
   const isLocked = !useIsPremium() && hasPremiumDetails(brand);
   const cigars = useMemo(() => listBrandCigars(catalogue.cigars, brand.id), [catalogue, brand]);
   const frameLengthMm = calculateFrameLengthMm(cigars);
@@ -50,6 +53,7 @@ export function BrandScreen({ brand }: { brand: Brand }): ReactElement {
         title={cigar.name}
         value={formatSize(cigar)}
         caption={cigar.lengthMm === null ? t('reference.brand.unknownLength') : undefined}
+        tag={<LatestScoreTag score={latestScores.get(cigar.id)} />}
         onPress={() => openCigar(cigar)}
       />
     );

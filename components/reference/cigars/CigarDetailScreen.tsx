@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { CigarIllustration } from '@/components/catalogue/CigarIllustration';
+import { AddToListButtons } from '@/components/lists/AddToListButtons';
 import { PageIntro } from '@/components/reference/PageIntro';
+import { CigarHistory } from '@/components/statistics/CigarHistory';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -42,6 +44,7 @@ export function CigarDetailScreen({ cigar }: { cigar: CatalogueCigar }): ReactEl
           label={t('reference.cigar.taste')}
           onPress={() => startTasting({ cigarId: cigar.id })}
         />
+        <AddToListButtons cigar={cigar} />
         <SectionLabel>{t('reference.cigar.details')}</SectionLabel>
         <FactGrid facts={listCigarFacts(cigar, formatter)} />
         <Card>
@@ -50,6 +53,7 @@ export function CigarDetailScreen({ cigar }: { cigar: CatalogueCigar }): ReactEl
           </AppText>
         </Card>
         <ItalianPriceGroup cigar={cigar} />
+        <CigarHistory cigar={cigar} />
         <Group label={t('cigar.brand')}>
           <MenuRow
             icon="leaf"

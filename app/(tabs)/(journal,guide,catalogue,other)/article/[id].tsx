@@ -5,5 +5,7 @@ import { ArticleScreen } from '@/components/reference/article/ArticleScreen';
 
 export default function ArticleRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ArticleScreen articleId={id} onOpenLesson={(nextId) => router.replace(`/article/${nextId}`)} />;
+  return (
+    <ArticleScreen articleId={id} onOpenLesson={(nextId) => router.replace(`/article/${nextId}`)} />
+  );
 }
