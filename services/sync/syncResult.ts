@@ -3,7 +3,7 @@ import { ApiError, hasErrorCode, NetworkError } from '@/services/api/errors';
 export type SyncOperation = 'syncNow' | 'upload' | 'download';
 
 export interface SyncProgress {
-  step: 'downloadRecords' | 'uploadRecords' | 'uploadPhotos' | 'downloadPhotos';
+  step: 'checkChanges' | 'downloadRecords' | 'uploadRecords' | 'uploadPhotos' | 'downloadPhotos';
   completedCount: number;
   /** Null while records download: the server does not say how many pages remain. */
   totalCount: number | null;

@@ -65,14 +65,15 @@ async function storePage(run: SyncRun, page: ArchivePage, etag: string): Promise
 }
 
 async function downloadPages(run: SyncRun): Promise<void> {
+  run.reportProgress({ step: 'checkChanges', completedCount: 0, totalCount: null });
   let hasMore = true;
   while (hasMore) {
-    const completedCount = run.summary.downloadedRecordCount;
-    run.reportProgress({ step: 'downloadRecords', completedCount, totalCount: null });
     const { cursor, remoteEtag } = run.meta.getState();
     const page = await run.client.getArchive(cursor, remoteEtag);
     if (!page) return;
     await storePage(run, page, page.etag);
+    const completedCount = run.summary.downloadedRecordCount;
+    run.reportProgress({ step: 'downloadRecords', completedCount, totalCount: null });
     hasMore = page.hasMore;
   }
 }
