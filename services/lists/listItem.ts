@@ -68,3 +68,7 @@ export function identifyListItem({
 }: ListItemFields): CigarIdentity {
   return { catalogueCigarId, brand, name: label };
 }
+
+export function isOutOfStock(item: ListItem): boolean {
+  return item.list === 'humidor' && item.quantity === 0;
+}

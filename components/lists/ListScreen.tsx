@@ -1,0 +1,94 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AddButton } from '@/components/ui/AddButton';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { ListBody } from '@/components/ui/screen/ListBody';
+import { Screen } from '@/components/ui/screen/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { useLiveRecords } from '@/hooks/useRecords';
+import { useStores } from '@/hooks/useStores';
+import {
+  LIST_SORT_ORDERS,
+  listItemSearchIndex,
+  sortListItems,
+  type ListSortOrder,
+} from '@/services/lists/findListItems';
+import type { ListName } from '@/services/lists/listItem';
+
+import { HumidorSummary } from './HumidorSummary';
+import { ListItemCard } from './ListItemCard';
+import { EmptyList, NoMatchingItems, UnreadableItemsNotice } from './ListStates';
+import { openListItemForm } from './openListItemForm';
+
+const INITIAL_SORT_ORDERS: Record<ListName, ListSortOrder> = { toTry: 'newest', humidor: 'oldest' };
+
+/** To Try or My Humidor. */
+export function ListScreen({ list }: { list: ListName }): ReactElement {
+  const { t } = useTranslation();
+  const allItems = useLiveRecords(useStores().listItems);
+  const [sortOrder, setSortOrder] = useState(INITIAL_SORT_ORDERS[list]);
+  const [query, setQuery] = useState('');
+  const appliedQuery = useDeferredValue(query);
+
+  const items = useMemo(() => {
+    const listedItems = allItems.filter((item) => item.list === list);
+    return sortListItems(listedItems, sortOrder);
+  }, [allItems, list, sortOrder]);
+  const matches = useMemo(
+    () => listItemSearchIndex.filterItems(items, appliedQuery),
+    [items, appliedQuery],
+  );
+  const hasItems = items.length > 0;
+
+  function addItem(): void {
+    // The query could hide the new row.
+    setQuery('');
+    openListItemForm({ list });
+  }
+
+  const toolbar = (
+    <>
+      <SearchField label={t('journal.search')} query={query} onChangeQuery={setQuery} />
+      <ChipRow>
+        {LIST_SORT_ORDERS.map((order) => (
+          <Chip
+            key={order}
+            label={t(`lists.sortOrders.${order}`)}
+            isSelected={order === sortOrder}
+            onPress={() => setSortOrder(order)}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+  const header = (
+    <>
+      <UnreadableItemsNotice />
+      {list === 'humidor' && hasItems && <HumidorSummary items={items} />}
+    </>
+  );
+
+  return (
+    <Screen title={t(`lists.${list}.title`)}>
+      <ListBody
+        hasAddButton
+        toolbar={hasItems && toolbar}
+        data={matches}
+        scrollResetKey={JSON.stringify([appliedQuery, sortOrder])}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <ListItemCard item={item} />}
+        ListHeaderComponent={appliedQuery === '' ? header : null}
+        ListEmptyComponent={
+          hasItems ? (
+            <NoMatchingItems onClearQuery={() => setQuery('')} />
+          ) : (
+            <EmptyList list={list} onAdd={addItem} />
+          )
+        }
+      />
+      <AddButton label={t(`lists.${list}.add`)} onPress={addItem} />
+    </Screen>
+  );
+}
