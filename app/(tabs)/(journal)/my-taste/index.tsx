@@ -1,0 +1,1 @@
+export { MyTasteScreen as default } from '@/components/statistics/MyTasteScreen';

@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { RowAccessory } from '@/components/ui/RowAccessory';
+import { Touchable } from '@/components/ui/Touchable';
+import { radius, sizes, spacing } from '@/constants/theme';
+import { useFormatter } from '@/hooks/useFormatter';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { isCountFacet, type Facet } from '@/services/statistics/facets';
+import { formatFacetValue, formatTastingCount } from '@/services/statistics/statisticsText';
+import type { FacetRow } from '@/services/statistics/tasteProfile';
+
+/** Of the window's width, at the default text size. Larger text takes its room from the bar. */
+const TRACK_WIDTH_RATIO = 0.34;
+const FIGURE_WIDTH = 30;
+
+interface FacetRowLinkProps {
+  facet: Facet;
+  row: FacetRow;
+  caption?: string;
+  /** The figure that fills the bar. Without it, the row has no bar. */
+  maxFigure?: number;
+}
+
+/** One row of My taste, which opens the tastings that it counts. */
+export function FacetRowLink({ facet, row, caption, maxFigure }: FacetRowLinkProps): ReactElement {
+  const formatter = useFormatter();
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const label = formatFacetValue(facet, row.value, formatter);
+  const figure = formatter.formatNumber(row.figure);
+
+  const spokenParts = [label, formatTastingCount(row.tastingCount, formatter)];
+  if (!isCountFacet(facet)) {
+    spokenParts.push(formatter.t('statistics.averageScore', { score: figure }));
+  }
+
+  function openMatches(): void {
+    router.navigate({ pathname: '/my-taste/[facet]', params: { facet, value: row.value } });
+  }
+
+  return (
+    <Touchable aria-label={spokenParts.join(', ')} onPress={openMatches} style={styles.row}>
+      <View style={styles.texts}>
+        <AppText numberOfLines={3}>{label}</AppText>
+        {caption !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {caption}
+          </AppText>
+        )}
+      </View>
+      {maxFigure !== undefined && (
+        <View style={[styles.track, { width: (TRACK_WIDTH_RATIO * width) / fontScale ** 2 }]}>
+          <View style={[styles.bar, { width: `${(100 * row.figure) / maxFigure}%` }]} />
+        </View>
+      )}
+      <AppText
+        variant="cardTitle"
+        color="primary"
+        align="right"
+        style={{ minWidth: FIGURE_WIDTH * fontScale }}
+      >
+        {figure}
+      </AppText>
+      <RowAccessory kind="chevron" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginRight: -spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  texts: { flex: 1 },
+  track: { borderRadius: radius.pill, backgroundColor: colors.separator },
+  bar: { height: spacing.sm, borderRadius: radius.pill, backgroundColor: colors.primary },
+}));
