@@ -66,6 +66,6 @@ test('a user’s report reaches the editor’s list', async () => {
   await cigarReports.sendPendingReports();
 
   expect(await runStaffCommand(backend.databaseUrl, ['reports', 'list'])).toMatch(
-    /NI\s+Tatuaje\s+Noellas/,
+    /NI\s+"Tatuaje"\s+"Noellas"/,
   );
 });

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
-import { FIXED_SIZE_FONT_SCALE } from '@/constants/theme';
 import { formatScore } from '@/services/tastings/phases';
 
 interface ScoreTextProps {
@@ -17,7 +16,8 @@ export function ScoreText({ finalScore, isInHeader }: ScoreTextProps): ReactElem
     <AppText
       variant={isInHeader ? 'largeScore' : 'score'}
       color={isInHeader ? 'headerAccent' : 'primary'}
-      maxFontSizeMultiplier={FIXED_SIZE_FONT_SCALE}
+      // Already large, and the ring and the share card around it have a fixed size.
+      allowFontScaling={false}
       aria-label={
         finalScore === null ? t('sheet.noFinalScore') : t('sheet.finalScoreValue', { finalScore })
       }

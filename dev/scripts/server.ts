@@ -15,7 +15,8 @@ export interface ServerOptions {
   /** Empty for all network interfaces. */
   host: string;
   port: number;
-  smtpPort: number;
+  /** Null turns e-mail off. */
+  smtpPort: number | null;
 }
 
 export interface RunningServer extends HttpProcess {
@@ -51,7 +52,7 @@ export async function startServer(
       MEDIA_DIRECTORY: options.mediaDirectory,
       LISTEN_ADDRESS: `${options.host}:${options.port}`,
       PUBLIC_URL: url,
-      SMTP_URL: `smtp://127.0.0.1:${options.smtpPort}`,
+      SMTP_URL: options.smtpPort === null ? '' : `smtp://127.0.0.1:${options.smtpPort}`,
       MAIL_FROM: 'tercio@example.com',
     },
   });

@@ -64,6 +64,7 @@ test('tasting sheet', async ({ app, page }) => {
   await app.pressButton('Add a flavour to First third');
   await app.captureScreen('entry/flavours');
   await app.pressButton('Close');
+  await page.getByText('Herbs and flowers').waitFor({ state: 'detached' });
   await page.getByRole('slider', { name: 'Final third score' }).click();
   await app.scrollToText('Overall description');
   await app.captureScreen('entry/sheet-end');

@@ -5,7 +5,7 @@ import { toCalendarDate } from '@/services/units/calendarDate';
 import { test } from '../support/appPreview';
 
 const LONG_NAME =
-  'Gran Reserva Edición Limitada del Aniversario de la Fábrica Doble Corona Especial'.slice(0, 80);
+  'Gran Reserva Edición Limitada del Aniversario de la Fábrica Doble Corona Clásica';
 const samples = createSampleTastings(12, new Date());
 
 test('first launch', async ({ app }) => {

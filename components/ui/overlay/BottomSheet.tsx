@@ -28,7 +28,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const marginTop = useSafeAreaInsets().top + spacing.xl;
+  const marginTop = useSafeAreaInsets().top + spacing.sm;
   const paddingBottom = useSafeBottom();
 
   return (
