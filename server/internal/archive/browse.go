@@ -12,35 +12,36 @@ import (
 	"tercio/server/internal/database"
 )
 
-// ListTastings returns the user's live tastings, in no particular order.
-func (s *Store) ListTastings(ctx context.Context, userID uuid.UUID) ([]apigen.Tasting, error) {
-	return listLiveRecords[apigen.Tasting](ctx, s.pool, userID, kindTasting)
-}
-
-// ListItems returns the live items of the user's humidor and To Try list, in no particular order.
-func (s *Store) ListItems(ctx context.Context, userID uuid.UUID) ([]apigen.ListItem, error) {
-	return listLiveRecords[apigen.ListItem](ctx, s.pool, userID, kindListItem)
+// ListItems returns the live items of the user's humidor or To Try list, the latest addition first.
+func (s *Store) ListItems(ctx context.Context, userID uuid.UUID, list apigen.ListItemList) ([]apigen.ListItem, error) {
+	items, err := database.QueryRows(ctx, s.pool, pgx.RowTo[apigen.ListItem], `
+		SELECT body FROM archive_records
+		WHERE user_id = $1 AND kind = $2 AND NOT is_deleted AND body ->> 'list' = $3
+		ORDER BY body ->> 'addedOn' DESC, id`,
+		userID, kindListItem, list)
+	if err != nil {
+		return nil, fmt.Errorf("list items of list=%s user_id=%s: %w", list, userID, err)
+	}
+	return items, nil
 }
 
 // GetTasting returns one of the user's live tastings, or ErrNotFound.
 func (s *Store) GetTasting(ctx context.Context, userID, id uuid.UUID) (apigen.Tasting, error) {
-	return readTasting(ctx, s.pool, userID, id)
+	tasting, err := s.GetTastingOrTombstone(ctx, userID, id)
+	if tasting.Deleted {
+		return apigen.Tasting{}, ErrNotFound
+	}
+	return tasting, err
 }
 
-func listLiveRecords[T any](ctx context.Context, db database.Querier, userID uuid.UUID, kind recordKind) ([]T, error) {
-	values, err := database.QueryRows(ctx, db, pgx.RowTo[T],
-		`SELECT body FROM archive_records WHERE user_id = $1 AND kind = $2 AND NOT is_deleted`, userID, kind)
-	if err != nil {
-		return nil, fmt.Errorf("list records of kind=%s user_id=%s: %w", kind, userID, err)
-	}
-	return values, nil
+// GetTastingOrTombstone is GetTasting, but also returns a deleted tasting until it is purged.
+func (s *Store) GetTastingOrTombstone(ctx context.Context, userID, id uuid.UUID) (apigen.Tasting, error) {
+	return readTasting(ctx, s.pool, userID, id)
 }
 
 func readTasting(ctx context.Context, db database.Querier, userID, id uuid.UUID) (apigen.Tasting, error) {
 	var tasting apigen.Tasting
-	err := db.QueryRow(ctx, `
-		SELECT body FROM archive_records
-		WHERE user_id = $1 AND kind = $2 AND id = $3 AND NOT is_deleted`,
+	err := db.QueryRow(ctx, `SELECT body FROM archive_records WHERE user_id = $1 AND kind = $2 AND id = $3`,
 		userID, kindTasting, id).Scan(&tasting)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return apigen.Tasting{}, ErrNotFound

@@ -11,8 +11,8 @@ import (
 	"tercio/server/internal/timestamp"
 )
 
-// UpdateTasting stores an edit made on the server. edited.UpdatedAt identifies the version that was edited.
-// It returns ErrNotFound, ErrEditConflict if another version is stored, or a *FieldError.
+// UpdateTasting stores an edit made on the server. edited.UpdatedAt identifies the version that was edited,
+// which may be a tombstone. It returns ErrNotFound, ErrEditConflict if another version is stored, or a *FieldError.
 func (s *Store) UpdateTasting(ctx context.Context, userID uuid.UUID, edited apigen.Tasting) error {
 	return s.withWriter(ctx, userID, func(w *writer) error {
 		stored, err := readTasting(ctx, w.tx, userID, edited.ID)
@@ -26,16 +26,11 @@ func (s *Store) UpdateTasting(ctx context.Context, userID uuid.UUID, edited apig
 	})
 }
 
-// DeleteTasting replaces a live tasting with its tombstone, or returns ErrNotFound.
-func (s *Store) DeleteTasting(ctx context.Context, userID, id uuid.UUID) error {
-	return s.withWriter(ctx, userID, func(w *writer) error {
-		tasting, err := readTasting(ctx, w.tx, userID, id)
-		if err != nil {
-			return err
-		}
-		tasting.Deleted = true
-		return w.storeNextVersion(ctx, tasting)
-	})
+// DeleteTasting replaces tasting with its tombstone. Like UpdateTasting, it returns ErrEditConflict
+// if another version is stored.
+func (s *Store) DeleteTasting(ctx context.Context, userID uuid.UUID, tasting apigen.Tasting) error {
+	tasting.Deleted = true
+	return s.UpdateTasting(ctx, userID, tasting)
 }
 
 func (w *writer) storeNextVersion(ctx context.Context, tasting apigen.Tasting) error {

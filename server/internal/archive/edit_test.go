@@ -103,9 +103,20 @@ func TestDeleteTastingReachesTheNextSyncAsATombstone(t *testing.T) {
 	fixture := newEditFixture(t)
 	cursor := fixture.GetLatestCursor(t, fixture.userID)
 
-	require.NoError(t, fixture.Archive.DeleteTasting(t.Context(), fixture.userID, fixture.tastingID))
+	require.NoError(t, fixture.Archive.DeleteTasting(t.Context(), fixture.userID, fixture.getTasting(t)))
 
 	assert.True(t, fixture.getOnlyChange(t, cursor).Deleted)
+}
+
+func TestDeleteTastingRefusesAnOlderVersion(t *testing.T) {
+	t.Parallel()
+	fixture := newEditFixture(t)
+	olderVersion := fixture.getTasting(t)
+	fixture.uploadVersion(t, fixture.Now().Add(-time.Minute))
+
+	err := fixture.Archive.DeleteTasting(t.Context(), fixture.userID, olderVersion)
+
+	assert.ErrorIs(t, err, archive.ErrEditConflict)
 }
 
 func TestAnotherUsersTastingIsNotFound(t *testing.T) {
@@ -115,7 +126,7 @@ func TestAnotherUsersTastingIsNotFound(t *testing.T) {
 
 	_, getErr := fixture.Archive.GetTasting(t.Context(), otherUserID, fixture.tastingID)
 	updateErr := fixture.Archive.UpdateTasting(t.Context(), otherUserID, fixture.getTasting(t))
-	deleteErr := fixture.Archive.DeleteTasting(t.Context(), otherUserID, fixture.tastingID)
+	deleteErr := fixture.Archive.DeleteTasting(t.Context(), otherUserID, fixture.getTasting(t))
 
 	for _, err := range []error{getErr, updateErr, deleteErr} {
 		assert.ErrorIs(t, err, archive.ErrNotFound)
@@ -128,8 +139,8 @@ func TestListTastingsReturnsOnlyTheUsersLiveTastings(t *testing.T) {
 	fixture.StoreTastings(t, fixture.userID, backendtest.BuildTasting(backendtest.Object{"deleted": true}))
 	fixture.StoreTastings(t, fixture.CreateUser(t).User.ID, backendtest.BuildTasting(nil))
 
-	actual, err := fixture.Archive.ListTastings(t.Context(), fixture.userID)
+	actual, err := fixture.Archive.ListTastings(t.Context(), fixture.userID, archive.TastingQuery{})
 
 	require.NoError(t, err)
-	assert.Equal(t, []apigen.Tasting{fixture.getTasting(t)}, actual)
+	assert.Equal(t, []apigen.Tasting{fixture.getTasting(t)}, actual.Tastings)
 }

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"tercio/server/internal/account"
+	"tercio/server/internal/archive"
 	"tercio/server/internal/backend/backendtest"
 	"tercio/server/internal/config"
 	"tercio/server/internal/database/databasetest"
@@ -47,6 +48,11 @@ func TestPopulatedDatabaseAtVersion5OpensWhole(t *testing.T) {
 		assert.Equal(t, "Even wrapper.", page.Tastings[0].Phases[0].Notes)
 		assert.True(t, page.Tastings[3].Deleted)
 		assert.Equal(t, 3, page.ListItems[0].Quantity)
+	})
+	t.Run("search", func(t *testing.T) {
+		page, err := b.Archive.ListTastings(t.Context(), session.User.ID, archive.TastingQuery{Search: "partagas"})
+		require.NoError(t, err)
+		assert.Len(t, page.Tastings, 3)
 	})
 	t.Run("missing photos", func(t *testing.T) {
 		keys, err := b.Archive.ListMissingPhotos(t.Context(), session.User.ID)

@@ -1,0 +1,2 @@
+DROP TABLE tasting_index;
+ALTER TABLE archives DROP COLUMN indexed_revision;
