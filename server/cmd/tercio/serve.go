@@ -16,6 +16,7 @@ import (
 	"tercio/server/internal/database"
 	"tercio/server/internal/httpapi"
 	"tercio/server/internal/jobs"
+	"tercio/server/internal/portal"
 )
 
 const (
@@ -52,6 +53,11 @@ func runServer(ctx context.Context, cmd *cli.Command) (err error) {
 	}
 	defer func() { err = errors.Join(err, b.Close()) }()
 
+	handler, err := newRootHandler(b, cfg, logger)
+	if err != nil {
+		return err
+	}
+
 	jobRunner, err := jobs.NewRunner(b, logger)
 	if err != nil {
 		return err
@@ -62,7 +68,19 @@ func runServer(ctx context.Context, cmd *cli.Command) (err error) {
 	}
 	defer func() { err = errors.Join(err, stopGracefully(ctx, jobRunner.Stop)) }()
 
-	return serveHTTP(ctx, cfg.ListenAddress, httpapi.NewHandler(b, logger), logger)
+	return serveHTTP(ctx, cfg.ListenAddress, handler, logger)
+}
+
+func newRootHandler(b *backend.Backend, cfg config.Config, logger *slog.Logger) (http.Handler, error) {
+	portalHandler, err := portal.NewHandler(b, cfg.PublicURL, time.Now, logger)
+	if err != nil {
+		return nil, err
+	}
+	mux := http.NewServeMux()
+	mux.Handle("/", httpapi.NewHandler(b, logger))
+	mux.Handle("GET /{$}", portalHandler)
+	mux.Handle("/portal/", portalHandler)
+	return mux, nil
 }
 
 // serveHTTP returns once ctx is cancelled and the requests in progress have finished.

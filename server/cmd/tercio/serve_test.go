@@ -97,3 +97,21 @@ func TestServeFinishesAnUploadInProgressBeforeItExits(t *testing.T) {
 
 	assert.Equal(t, http.StatusNoContent, <-status)
 }
+
+func TestServeRedirectsToThePortalsSignInPage(t *testing.T) {
+	logs, _ := startServer(t, newCommandFixture(t))
+	origin := "http://" + logs.waitForEntry(t, "listening").Address
+
+	for _, path := range []string{"/", "/portal", "/portal/"} {
+		t.Run(path, func(t *testing.T) {
+			request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, origin+path, nil)
+			require.NoError(t, err)
+
+			response, err := http.DefaultClient.Do(request)
+
+			require.NoError(t, err)
+			require.NoError(t, response.Body.Close())
+			assert.Equal(t, "/portal/login", response.Request.URL.Path)
+		})
+	}
+}

@@ -18,6 +18,15 @@ var (
 	matcher       = language.NewMatcher(supportedTags)
 )
 
+// ListLanguages returns the supported languages.
+func ListLanguages() []Language {
+	var languages []Language
+	for _, tag := range supportedTags {
+		languages = append(languages, Language(tag.String()))
+	}
+	return languages
+}
+
 // MatchLanguage returns the best supported language for an Accept-Language header.
 func MatchLanguage(acceptLanguage string) Language {
 	_, index := language.MatchStrings(matcher, acceptLanguage)

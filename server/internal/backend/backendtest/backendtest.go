@@ -84,9 +84,23 @@ func (f *Fixture) CreateUser(tb testing.TB) account.Session {
 // StoreTastings adds up to 100 valid tastings to the user's archive.
 func (f *Fixture) StoreTastings(tb testing.TB, userID uuid.UUID, tastings ...Object) {
 	tb.Helper()
+	f.storeRecords(tb, userID, tastings, nil)
+}
+
+// StoreListItems adds up to 100 valid list items to the user's archive.
+func (f *Fixture) StoreListItems(tb testing.TB, userID uuid.UUID, items ...Object) {
+	tb.Helper()
+	f.storeRecords(tb, userID, nil, items)
+}
+
+func (f *Fixture) storeRecords(tb testing.TB, userID uuid.UUID, tastings, items []Object) {
+	tb.Helper()
 	changes := apigen.ArchiveChanges{Tastings: []json.RawMessage{}, ListItems: []json.RawMessage{}}
 	for _, tasting := range tastings {
 		changes.Tastings = append(changes.Tastings, EncodeJSON(tb, tasting))
+	}
+	for _, item := range items {
+		changes.ListItems = append(changes.ListItems, EncodeJSON(tb, item))
 	}
 	result, err := f.Archive.ApplyChanges(tb.Context(), userID, f.GetLatestCursor(tb, userID), changes)
 	require.NoError(tb, err)

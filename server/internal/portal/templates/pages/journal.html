@@ -1,0 +1,81 @@
+{{define "title"}}{{t "app.tabs.journal"}}{{end}}
+
+{{define "head"}}<link rel="stylesheet" href="{{getStaticPath "css/lists.css"}}">{{end}}
+
+{{define "content"}}
+  <header class="page-header">
+    <h1>{{t "app.tabs.journal"}}</h1>
+    {{with .MatchCount}}<p class="secondary">{{t "tastings.count" "count" . "formattedCount" (formatNumber .)}}</p>{{end}}
+  </header>
+  {{if or .MatchCount .Query.Search .Query.IsFavouritesOnly}}{{template "toolbar" .Query}}{{end}}
+  {{if .MatchCount}}
+    <ul class="entries gallery">
+      {{range .Tastings}}<li>{{template "tasting-card" .}}</li>{{end}}
+    </ul>
+    {{if gt .PageCount 1}}{{template "pagination" .}}{{end}}
+  {{else}}
+    <section class="empty-state">{{template "empty-journal" .Query}}</section>
+  {{end}}
+{{end}}
+
+{{define "toolbar"}}
+  <div class="toolbar">
+    <form class="search" role="search" action="/portal/tastings">
+      <input name="q" type="search" value="{{.Search}}" placeholder="{{t "journal.search"}}" aria-label="{{t "journal.search"}}">
+      <button class="button button-plain" aria-label="{{t "common.search"}}">{{template "icon" "search"}}</button>
+      {{range $name, $values := .ListKeptParameters}}<input type="hidden" name="{{$name}}" value="{{index $values 0}}">{{end}}
+    </form>
+    <nav class="chips" aria-label="{{t "tastings.sortAndFilter"}}">
+      {{range .ListSortLinks}}
+        {{$label := t (printf "journal.sortFields.%s" .Field)}}
+        {{if .IsCurrent}}
+          <a class="chip" href="{{.Path}}" aria-current="true"
+            aria-label="{{t (printf "journal.sortLabels.%s" $.Direction) "field" $label}}">
+            {{$label}}{{template "icon" $.Direction}}
+          </a>
+        {{else}}
+          <a class="chip" href="{{.Path}}" aria-label="{{t "journal.sortLabels.inactive" "field" $label}}">{{$label}}</a>
+        {{end}}
+      {{end}}
+      <a class="chip" href="{{.FormatFavouritesTogglePath}}" aria-label="{{t "journal.favouritesOnly"}}"
+        title="{{t "journal.favouritesOnly"}}" {{if .IsFavouritesOnly}}aria-current="true"{{end}}>
+        {{template "icon" "heart"}}
+      </a>
+    </nav>
+  </div>
+{{end}}
+
+{{define "pagination"}}
+  <nav class="chips pagination" aria-label="{{t "pagination.title"}}">
+    {{with .FormatRelativePagePath -1}}
+      <a class="chip" rel="prev" href="{{.}}">{{template "icon" "back"}}{{t "pagination.previous"}}</a>
+    {{end}}
+    {{range .ListPageLinks}}
+      {{if .IsAfterGap}}<span class="secondary">…</span>{{end}}
+      <a class="chip" href="{{.Path}}" aria-label="{{t "pagination.page" "number" .Number}}"
+        {{if .IsCurrent}}aria-current="page"{{end}}>{{.Number}}</a>
+    {{end}}
+    {{with .FormatRelativePagePath 1}}
+      <a class="chip" rel="next" href="{{.}}">{{t "pagination.next"}}{{template "icon" "forward"}}</a>
+    {{end}}
+  </nav>
+{{end}}
+
+{{define "empty-journal"}}
+  {{if .Search}}
+    <span class="icon-tile">{{template "icon" "search"}}</span>
+    <h2>{{t "common.noResults"}}</h2>
+    <p class="secondary">{{t "journal.noResultsMessage"}}</p>
+    <a class="button button-primary" href="/portal/tastings">{{t "journal.showAll"}}</a>
+  {{else if .IsFavouritesOnly}}
+    <span class="icon-tile">{{template "icon" "heart"}}</span>
+    <h2>{{t "journal.noFavouritesTitle"}}</h2>
+    <p class="secondary">{{t "tastings.noFavouritesMessage"}}</p>
+    <a class="button button-primary" href="/portal/tastings">{{t "journal.showAll"}}</a>
+  {{else}}
+    <div class="picture">{{template "cigar"}}</div>
+    <h2>{{t "tastings.emptyTitle"}}</h2>
+    <p class="secondary">{{t "tastings.emptyMessage"}}</p>
+    <a class="button button-primary" href="/portal/tastings">{{t "layout.reload"}}</a>
+  {{end}}
+{{end}}
