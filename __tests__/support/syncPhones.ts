@@ -1,13 +1,11 @@
-import { omit, sortBy } from 'es-toolkit';
+import { omit, range, sortBy } from 'es-toolkit';
 
 import { createFakeServer } from '@/dev/fakes/fakeServer';
 import { createFakeServices, type FakeServices } from '@/dev/fakes/fakeServices';
 import { createApiClient } from '@/services/api/apiClient';
-import { NetworkError } from '@/services/api/errors';
-import type { ArchiveClient } from '@/services/sync/archiveClient';
 import { createPhotoFields, type Tasting } from '@/services/tastings/tasting';
 
-import { buildAccount, buildEntryFields } from './builders';
+import { buildAccount, buildEntryFields, buildTasting } from './builders';
 import { launchStores, seedStores } from './seedStores';
 
 /** A premium phone's services and stores. */
@@ -37,6 +35,11 @@ export async function restartPhone(phone: Phone): Promise<Phone> {
   return { ...phone, ...(await launchStores(phone.services)) };
 }
 
+export async function switchAccount(phone: Phone) {
+  await phone.session.signOut();
+  await phone.session.signUp(buildAccount());
+}
+
 export function getClient(phone: Phone) {
   const { session } = phone.session.getState();
   if (!session) throw new Error(`no session for email=${phone.account.email}`);
@@ -48,6 +51,10 @@ export async function addTasting(phone: Phone, name = 'Lusitanias') {
   const id = phone.services.createId();
   await phone.tastings.addTasting(id, buildEntryFields({ name }));
   return id;
+}
+
+export function addTastings(phone: Phone, tastingCount: number) {
+  return phone.tastings.writeRecords(() => range(tastingCount).map(() => buildTasting()));
 }
 
 export function editTasting(phone: Phone, id: string, changes: Partial<Tasting>) {
@@ -72,6 +79,14 @@ export async function syncPhones(...phones: Phone[]) {
     const { status } = await phone.sync.syncNow();
     if (status !== 'completed') throw new Error(`sync ended with status=${status}`);
   }
+}
+
+/** Two phones that have both synced the tasting `id`. */
+export async function createPhonesWithTasting(serverUrl?: string) {
+  const [phone, otherPhone] = await createPhones(2, serverUrl);
+  const id = await addTasting(phone);
+  await syncPhones(phone, otherPhone);
+  return { phone, otherPhone, id };
 }
 
 export function advanceClock({ services }: Phone, durationMs: number) {
@@ -106,51 +121,4 @@ export async function fetchServerArchive(phone: Phone) {
     listItems.push(...page.listItems);
   } while (page.hasMore);
   return { tastings: sortBy(tastings, ['id']), listItems: sortBy(listItems, ['id']) };
-}
-
-/** Runs in place of one request. `sendRequest` performs the real one. */
-export type Interceptor = (sendRequest: () => Promise<unknown>) => Promise<unknown>;
-
-/** Passes the next calls of `method` to `interceptors`, one each. Later calls are unchanged. */
-export function interceptRequests(
-  phone: Phone,
-  method: keyof ArchiveClient,
-  ...interceptors: Interceptor[]
-) {
-  const client = getClient(phone);
-  const sendRequest = client[method];
-  const spy = jest.spyOn(client, method);
-  for (const intercept of interceptors) {
-    spy.mockImplementationOnce((...args) => intercept(() => sendRequest(...args)));
-  }
-  return spy;
-}
-
-export const passRequest: Interceptor = (sendRequest) => sendRequest();
-
-export const dropRequest: Interceptor = () => Promise.reject(new NetworkError('request dropped'));
-
-export const dropResponse: Interceptor = async (sendRequest) => {
-  await sendRequest();
-  throw new NetworkError('response dropped');
-};
-
-export function rejectRequest(error: Error): Interceptor {
-  return () => Promise.reject(error);
-}
-
-/** `action` runs after the server has handled the request and before the app sees the response. */
-export function runBeforeResponse(action: () => unknown): Interceptor {
-  return async (sendRequest) => {
-    const response = await sendRequest();
-    await action();
-    return response;
-  };
-}
-
-export function runBeforeRequest(action: () => unknown): Interceptor {
-  return async (sendRequest) => {
-    await action();
-    return sendRequest();
-  };
 }

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
+import { Notice } from '@/components/ui/Notice';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
@@ -14,6 +15,7 @@ export function ConsentPrompt({ email }: { email: string }): ReactElement {
   const { t, formatNumber } = useFormatter();
   const { sync, session, tastings, listItems } = useStores();
   const handleSaveError = useSaveErrorHandler();
+  const { activeOperation, lastResult } = useStore(sync);
   const tastingCount = useStore(tastings, (state) => state.liveCount);
   const listItemCount = useStore(listItems, (state) => state.liveCount);
 
@@ -33,7 +35,14 @@ export function ConsentPrompt({ email }: { email: string }): ReactElement {
           { value: formatNumber(listItemCount), label: t('cloud.consent.listItems') },
         ]}
       />
-      <Button label={t('cloud.consent.accept')} onPress={sync.syncWithConsent} />
+      {lastResult?.status === 'storageError' && (
+        <Notice icon="warning" tone="danger" title={t('common.saveFailed')} />
+      )}
+      <Button
+        label={t('cloud.consent.accept')}
+        isBusy={activeOperation !== null}
+        onPress={sync.syncWithConsent}
+      />
       <Button
         variant="tonal"
         label={t('cloud.consent.signOut')}

@@ -10,6 +10,8 @@ import type {
 type StoredRecords<Item> = Map<string, { record: Item; revision: number }>;
 
 export interface FakeArchive {
+  /** Makes each page span at most `revisionCount` revisions. */
+  setPageSize: (revisionCount: number) => void;
   getPage: (cursor: string | null, etag: string | null) => (ArchivePage & { etag: string }) | null;
   putChanges: (changes: ArchiveChanges, etag: string) => ArchiveWriteResult & { etag: string };
   getMissingPhotoKeys: () => string[];
@@ -17,10 +19,18 @@ export interface FakeArchive {
   putPhoto: (key: string, content: ArrayBuffer) => void;
 }
 
-function listRecordsAfter<Item>(stored: StoredRecords<Item>, revision: number): Item[] {
+function listRecords<Item>(
+  stored: StoredRecords<Item>,
+  sinceRevision = 0,
+  lastRevision = Infinity,
+): Item[] {
   return [...stored.values()]
-    .filter((entry) => entry.revision > revision)
+    .filter(({ revision }) => revision > sinceRevision && revision <= lastRevision)
     .map(({ record }) => record);
+}
+
+function getPosition(revision: number): { cursor: string; etag: string } {
+  return { cursor: String(revision), etag: `"${revision}"` };
 }
 
 export function createFakeArchive(): FakeArchive {
@@ -28,6 +38,7 @@ export function createFakeArchive(): FakeArchive {
   const listItems: StoredRecords<ListItem> = new Map();
   const photos = new Map<string, ArrayBuffer>();
   let revision = 0;
+  let pageSize = 500;
 
   function storeRecords<Item extends Tasting | ListItem>(
     stored: StoredRecords<Item>,
@@ -40,28 +51,28 @@ export function createFakeArchive(): FakeArchive {
     }
   }
 
-  function getPosition(): { cursor: string; etag: string } {
-    return { cursor: String(revision), etag: `"${revision}"` };
-  }
-
   return {
+    setPageSize(revisionCount) {
+      pageSize = revisionCount;
+    },
     getPage(cursor, etag) {
-      if (etag === getPosition().etag) return null;
+      if (etag === getPosition(revision).etag) return null;
+      const lastRevision = Math.min(Number(cursor) + pageSize, revision);
       return {
-        ...getPosition(),
-        tastings: listRecordsAfter(tastings, Number(cursor)),
-        listItems: listRecordsAfter(listItems, Number(cursor)),
-        hasMore: false,
+        ...getPosition(lastRevision),
+        tastings: listRecords(tastings, Number(cursor), lastRevision),
+        listItems: listRecords(listItems, Number(cursor), lastRevision),
+        hasMore: lastRevision < revision,
       };
     },
     putChanges(changes, etag) {
-      if (etag !== getPosition().etag) throw new ApiError(412, 'etag_stale');
+      if (etag !== getPosition(revision).etag) throw new ApiError(412, 'etag_stale');
       storeRecords(tastings, changes.tastings);
       storeRecords(listItems, changes.listItems);
-      return { ...getPosition(), rejected: [] };
+      return { ...getPosition(revision), rejected: [] };
     },
     getMissingPhotoKeys: () =>
-      listRecordsAfter(tastings, 0)
+      listRecords(tastings)
         .flatMap(({ deleted, photoRemoteKey }) => (deleted ? [] : (photoRemoteKey ?? [])))
         .filter((key) => !photos.has(key)),
     getPhoto(key) {

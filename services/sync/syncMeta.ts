@@ -13,13 +13,12 @@ export const syncMetaSchema = z.object({
 
 export type SyncMeta = z.infer<typeof syncMetaSchema>;
 
-export const INITIAL_SYNC_META: SyncMeta = {
-  userId: null,
-  lastSyncAt: null,
-  cursor: null,
-  remoteEtag: null,
-  skippedIds: [],
-};
+/** How far this phone has read the server's changes. */
+export type DownloadPosition = Pick<SyncMeta, 'cursor' | 'remoteEtag' | 'skippedIds'>;
+
+export const START_POSITION: DownloadPosition = { cursor: null, remoteEtag: null, skippedIds: [] };
+
+export const INITIAL_SYNC_META: SyncMeta = { ...START_POSITION, userId: null, lastSyncAt: null };
 
 export function needsConsent(meta: SyncMeta, signedInUserId: string): boolean {
   return meta.userId !== null && meta.userId !== signedInUserId;

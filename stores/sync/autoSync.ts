@@ -5,6 +5,8 @@ import type { SyncedRecord } from '@/services/records/syncedRecord';
 import { isUserEdit } from '@/services/sync/mergeRecords';
 import type { Stores } from '@/stores/stores';
 
+import { countPendingRecords } from './syncStates';
+
 /** A burst of edits, such as taps on a humidor's "+", is one sync. */
 const EDIT_DEBOUNCE_MS = 2000;
 
@@ -43,8 +45,7 @@ export function createAutoSync({
 
   function flushEdits(): void {
     // A manual sync may have uploaded the edits already.
-    const pendingCount = tastings.getState().pendingCount + listItems.getState().pendingCount;
-    if (hasWaitingEdits && pendingCount > 0) void requestSync();
+    if (hasWaitingEdits && countPendingRecords({ tastings, listItems }) > 0) void requestSync();
   }
 
   function flushFinishedEdits(): void {

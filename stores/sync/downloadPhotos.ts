@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { orderBy, partition } from 'es-toolkit';
 
 import { ApiError } from '@/services/api/errors';
 import type { Tasting } from '@/services/tastings/tasting';
@@ -52,7 +52,13 @@ export async function downloadPhotos(
     unavailableKeys.has(key),
   );
   run.summary.unavailablePhotoCount = unavailable.length;
-  await transferPhotos(run, 'downloadPhotos', available, ([tastingId, key]) =>
+  // My Cigars lists the latest tastings first.
+  const latestFirst = orderBy(
+    available,
+    [([id]) => run.tastings.getRecord(id)?.tastedOn],
+    ['desc'],
+  );
+  await transferPhotos(run, 'downloadPhotos', latestFirst, ([tastingId, key]) =>
     downloadPhoto(run, tastingId, key),
   );
 }

@@ -6,6 +6,7 @@ import type { ArchivePage } from '@/services/api/schema.gen';
 import { listItemSchema } from '@/services/lists/listItem';
 import type { SyncedRecord } from '@/services/records/syncedRecord';
 import { isVisibleChange, mergeRecord, mergeTasting } from '@/services/sync/mergeRecords';
+import { START_POSITION, type DownloadPosition } from '@/services/sync/syncMeta';
 import { tastingSchema } from '@/services/tastings/tasting';
 import type { RecordStore } from '@/stores/recordStore';
 
@@ -29,7 +30,6 @@ function parseRecords<Item>(
   });
 }
 
-/** Returns the ids of the records that it stored. */
 async function storeRecords<Item extends SyncedRecord>(
   { summary }: SyncRun,
   store: RecordStore<Item>,
@@ -47,46 +47,51 @@ async function storeRecords<Item extends SyncedRecord>(
   return writableRecords.map(({ id }) => id);
 }
 
-/** The cursor advances only after the records are stored, so a failed write repeats the page. */
-async function storePage(run: SyncRun, page: ArchivePage, etag: string): Promise<void> {
+/** Returns the ids of the records that it stored. */
+async function storePage(run: SyncRun, page: ArchivePage): Promise<string[]> {
   const tastings = parseRecords(run, page.tastings, tastingSchema);
   const listItems = parseRecords(run, page.listItems, listItemSchema);
-  const storedIds = [
+  return [
     ...(await storeRecords(run, run.tastings, tastings, mergeTasting)),
     ...(await storeRecords(run, run.listItems, listItems, mergeRecord)),
   ];
-
-  const pageIds = [...page.tastings, ...page.listItems].map(({ id }) => id);
-  await run.meta.update(({ skippedIds }) => ({
-    cursor: page.cursor,
-    remoteEtag: page.hasMore ? null : etag,
-    skippedIds: difference(union(skippedIds, pageIds), storedIds),
-  }));
 }
 
-async function downloadPages(run: SyncRun): Promise<void> {
+/** Returns whether more pages follow. */
+async function downloadPage(run: SyncRun, position: DownloadPosition): Promise<boolean> {
+  const page = await run.client.getArchive(position.cursor, position.remoteEtag);
+  if (!page) return false;
+
+  // The cursor advances only after the records are stored, so a failed write repeats the page.
+  const storedIds = await storePage(run, page);
+  const pageIds = [...page.tastings, ...page.listItems].map(({ id }) => id);
+  await run.meta.update(() => ({
+    cursor: page.cursor,
+    remoteEtag: page.hasMore ? null : page.etag,
+    skippedIds: difference(union(position.skippedIds, pageIds), storedIds),
+  }));
+  return page.hasMore;
+}
+
+export async function downloadPages(run: SyncRun, startPosition: DownloadPosition): Promise<void> {
   run.reportProgress({ step: 'checkChanges', completedCount: 0, totalCount: null });
-  let hasMore = true;
+  let hasMore = await downloadPage(run, startPosition);
   while (hasMore) {
-    const { cursor, remoteEtag } = run.meta.getState();
-    const page = await run.client.getArchive(cursor, remoteEtag);
-    if (!page) return;
-    await storePage(run, page, page.etag);
     const completedCount = run.summary.downloadedRecordCount;
     run.reportProgress({ step: 'downloadRecords', completedCount, totalCount: null });
-    hasMore = page.hasMore;
+    hasMore = await downloadPage(run, run.meta.getState());
   }
 }
 
 /** `wasServerRestored` means that the records which the server lost now await upload. */
 export async function downloadRecords(run: SyncRun): Promise<{ wasServerRestored: boolean }> {
   try {
-    await downloadPages(run);
+    await downloadPages(run, run.meta.getState());
     return { wasServerRestored: false };
   } catch (error) {
     if (!hasErrorCode(error, 'cursor_expired')) throw error;
     await resetSyncState(run);
-    await downloadPages(run);
+    await downloadPages(run, START_POSITION);
     return { wasServerRestored: true };
   }
 }

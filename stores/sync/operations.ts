@@ -1,10 +1,11 @@
 import { NetworkError } from '@/services/api/errors';
+import { START_POSITION } from '@/services/sync/syncMeta';
 import type { SyncOperation } from '@/services/sync/syncResult';
 
 import { downloadPhotos } from './downloadPhotos';
-import { downloadRecords } from './downloadRecords';
+import { downloadPages, downloadRecords } from './downloadRecords';
 import type { SyncRun } from './syncRun';
-import { resetSyncState } from './syncStates';
+import { countPendingRecords, resetSyncState } from './syncStates';
 import { uploadPhotos } from './uploadPhotos';
 import { uploadRecords } from './uploadRecords';
 
@@ -17,14 +18,16 @@ async function runSync(run: SyncRun): Promise<void> {
 }
 
 async function runUpload(run: SyncRun): Promise<void> {
+  // Without a PUT there is no 412, so only a download can find that the server has lost records.
+  if (countPendingRecords(run) === 0) await downloadRecords(run);
   const uploadedTastings = await uploadRecords(run);
   await uploadPhotos(run, uploadedTastings);
 }
 
 async function runDownload(run: SyncRun): Promise<void> {
-  // Skipped records lie before the cursor, so only a download from the start meets them again.
-  if (run.meta.getState().skippedIds.length > 0) await resetSyncState(run);
   const { wasServerRestored } = await downloadRecords(run);
+  // Skipped records precede the cursor, so only a download from the start lists them again.
+  if (run.meta.getState().skippedIds.length > 0) await downloadPages(run, START_POSITION);
   if (wasServerRestored) await runSync(run);
   else await downloadPhotos(run);
 }

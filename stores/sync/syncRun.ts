@@ -7,10 +7,13 @@ import type { Tasting } from '@/services/tastings/tasting';
 import type { PersistedStore } from '@/stores/persistedStore';
 import type { RecordStore } from '@/stores/recordStore';
 
-/** The phone's side of a sync. */
-export interface LocalArchive {
+export interface RecordStores {
   tastings: RecordStore<Tasting>;
   listItems: RecordStore<ListItem>;
+}
+
+/** The phone's side of a sync. */
+export interface LocalArchive extends RecordStores {
   meta: PersistedStore<SyncMeta>;
   /** By tasting id, the key of each photo that this phone has yet to download. */
   absentPhotoKeys: ReadonlyMap<string, string>;

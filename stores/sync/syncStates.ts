@@ -1,12 +1,17 @@
 import { chunk } from 'es-toolkit';
 
 import type { SyncedRecord } from '@/services/records/syncedRecord';
+import { START_POSITION } from '@/services/sync/syncMeta';
 import type { RecordStore } from '@/stores/recordStore';
 
-import type { LocalArchive, SyncRun } from './syncRun';
+import type { LocalArchive, RecordStores, SyncRun } from './syncRun';
 
 // Bounds the size of one native write, and the time for which it blocks a user's save.
 const WRITE_BATCH_SIZE = 500;
+
+export function countPendingRecords({ tastings, listItems }: RecordStores): number {
+  return tastings.getState().pendingCount + listItems.getState().pendingCount;
+}
 
 /** A record that was edited since its version in `uploadedRecords` stays dirty. */
 export async function markSynced<Item extends SyncedRecord>(
@@ -29,17 +34,21 @@ export async function markDirty<Item extends SyncedRecord>(
   store: RecordStore<Item>,
   records: Item[],
 ): Promise<void> {
-  const syncedRecords = records.filter((record) => record.syncState === 'synced');
-  for (const batch of chunk(syncedRecords, WRITE_BATCH_SIZE)) {
+  const unmarkedRecords = records.filter((record) => record.syncState !== 'dirty');
+  for (const batch of chunk(unmarkedRecords, WRITE_BATCH_SIZE)) {
     await store.writeRecords(() =>
       batch.map((record) => ({ ...(store.getRecord(record.id) ?? record), syncState: 'dirty' })),
     );
   }
 }
 
+function isSynced(record: SyncedRecord): boolean {
+  return record.syncState === 'synced';
+}
+
 /** Makes the next sync exchange every record. The cursor is cleared last, in case of a crash. */
 export async function resetSyncState({ tastings, listItems, meta }: LocalArchive): Promise<void> {
-  await markDirty(tastings, tastings.getAllRecords());
-  await markDirty(listItems, listItems.getAllRecords());
-  await meta.update(() => ({ cursor: null, remoteEtag: null, skippedIds: [] }));
+  await markDirty(tastings, tastings.getAllRecords().filter(isSynced));
+  await markDirty(listItems, listItems.getAllRecords().filter(isSynced));
+  await meta.update(() => START_POSITION);
 }

@@ -23,7 +23,7 @@ import type { Session, SessionStore } from '@/stores/sessionStore';
 
 import { trackAbsentPhotos } from './downloadPhotos';
 import { runOperation } from './operations';
-import type { LocalArchive, SyncRun } from './syncRun';
+import type { RecordStores, SyncRun } from './syncRun';
 
 // Matches no account, so that the next sync asks for consent.
 const UNKNOWN_USER_ID = 'unknown';
@@ -49,7 +49,7 @@ export interface SyncStore extends ReadonlyStore<SyncState> {
 export function createSyncStore(
   services: Services,
   sessionStore: SessionStore,
-  records: Pick<LocalArchive, 'tastings' | 'listItems'>,
+  records: RecordStores,
 ): SyncStore {
   const { crashReporter } = services;
   const store = createStore<SyncState>(() => ({

@@ -8,7 +8,7 @@ import type { Tasting } from '@/services/tastings/tasting';
 
 import { downloadRecords } from './downloadRecords';
 import type { SyncRun } from './syncRun';
-import { markSynced } from './syncStates';
+import { markDirty, markSynced } from './syncStates';
 
 // The server's limit for one `PUT /archive`.
 const UPLOAD_BATCH_SIZE = 100;
@@ -51,6 +51,7 @@ async function uploadBatch(run: SyncRun, batch: Batch): Promise<Tasting[]> {
     ({ deleted, photoUri }) => !deleted && photoUri !== null,
   );
   run.summary.refusals.push(...result.rejected.map(toRefusal));
+  await markDirty(run.tastings, tastingsWithPhoto);
   await markSynced(run, run.tastings, tastingsWithoutPhoto);
   await markSynced(run, run.listItems, acceptedItems);
 
@@ -76,7 +77,7 @@ async function uploadPendingRecords(run: SyncRun): Promise<Tasting[]> {
   return tastingsWithPhoto;
 }
 
-/** Returns the uploaded tastings that have a photo. They stay pending until `uploadPhotos`. */
+/** Returns the uploaded tastings that have a photo. They stay dirty until `uploadPhotos`. */
 export async function uploadRecords(run: SyncRun): Promise<Tasting[]> {
   if (run.meta.getState().remoteEtag === null) await downloadRecords(run);
   try {
