@@ -1,5 +1,5 @@
-import { startTestBackend, type TestBackend } from '@/dev/scripts/testBackend';
 import { runQuery } from '@/dev/scripts/database';
+import { startTestBackend, type TestBackend } from '@/dev/scripts/testBackend';
 
 import {
   dropRequest,

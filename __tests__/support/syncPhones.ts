@@ -46,6 +46,10 @@ export function getClient(phone: Phone) {
   return session.client;
 }
 
+export function getFakeArchive({ services, account }: Phone) {
+  return services.server.accountsByEmail.get(account.email).archive;
+}
+
 /** Returns the new tasting's id. */
 export async function addTasting(phone: Phone, name = 'Lusitanias') {
   const id = phone.services.createId();

@@ -1,18 +1,21 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { SignInPrompt } from '@/components/account/SignInPrompt';
+import { Footnote } from '@/components/ui/Footnote';
+import { Group } from '@/components/ui/Group';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScrollBody } from '@/components/ui/screen/ScrollBody';
 import { useSession } from '@/hooks/useSession';
 import { useStores } from '@/hooks/useStores';
 import { needsConsent } from '@/services/sync/syncMeta';
 
-import { AccountGroup } from './AccountGroup';
+import { ActivityGroup } from './ActivityGroup';
 import { ConsentPrompt } from './ConsentPrompt';
 import { RefusalGroup } from './RefusalGroup';
-import { SummaryGroup } from './SummaryGroup';
 import { SyncButtons } from './SyncButtons';
 import { SyncNotices } from './SyncNotices';
 import { SyncStatusCard } from './SyncStatusCard';
@@ -39,8 +42,16 @@ function CloudBody(): ReactElement {
       <SyncButtons />
       <SyncNotices />
       <RefusalGroup />
-      <SummaryGroup />
-      <AccountGroup user={session.user} lastSyncAt={meta.lastSyncAt} />
+      <ActivityGroup />
+      <Group label={t('cloud.account')}>
+        <MenuRow
+          icon="account"
+          label={session.user.nickname}
+          caption={session.user.email}
+          onPress={() => router.navigate('/settings')}
+        />
+      </Group>
+      <Footnote>{t('cloud.footnote')}</Footnote>
     </>
   );
 }

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { noop } from 'es-toolkit';
 
 import { buildAccount, buildListItem } from '@/__tests__/support/builders';
@@ -6,15 +5,11 @@ import { attachPhoto, createPhones, syncPhones } from '@/__tests__/support/syncP
 import { createSampleTastings } from '@/dev/sampleTastings';
 import { createApiClient } from '@/services/api/apiClient';
 
+import { stubApiError } from '../support/apiStubs';
 import { test } from '../support/appPreview';
 
 const samples = createSampleTastings(12, new Date());
 const ARCHIVE_URL = /\/archive(\?|$)/;
-
-async function failRequests(page: Page, url: RegExp, status: number, code: string) {
-  await page.unrouteAll();
-  await page.route(url, (route) => route.fulfill({ status, json: { code, message: '' } }));
-}
 
 async function signIn(app, { email, password }: { email: string; password: string }) {
   await app.pressButton('Sign in');
@@ -60,12 +55,12 @@ test('refusals and failures', async ({ app, page }) => {
   await page.getByText('Not uploaded').waitFor();
   await app.captureScreen('cloud/refusals');
 
-  await failRequests(page, ARCHIVE_URL, 413, 'photo_quota_exceeded');
+  await stubApiError(page, 'GET /archive', 413, 'photo_quota_exceeded');
   await app.pressButton('Sync now');
   await page.getByText('No room for more photos').waitFor();
   await app.captureScreen('cloud/photo-quota');
 
-  await failRequests(page, ARCHIVE_URL, 503, 'unavailable');
+  await stubApiError(page, 'GET /archive', 503, 'unavailable');
   await app.pressButton('Sync now');
   await page.getByText('Sync didn’t finish').waitFor();
   await app.captureScreen('cloud/server-error');
@@ -89,7 +84,7 @@ test('another account', async ({ app, page }) => {
   await page.getByText('1 photo isn’t in the cloud yet').waitFor();
   await app.captureScreen('cloud/unavailable-photo');
 
-  await failRequests(page, ARCHIVE_URL, 401, 'unauthorized');
+  await stubApiError(page, 'GET /archive', 401, 'unauthorized');
   await app.pressButton('Sync now');
   await signIn(app, otherAccount);
   await page.getByText('Add this journal to your account?').waitFor();

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createPhones } from '@/__tests__/support/syncPhones';
+import { createPhones, getFakeArchive } from '@/__tests__/support/syncPhones';
 import { expectConvergence, PHONE_COUNT, stepsArbitrary } from '@/__tests__/support/syncSimulation';
 
 test('three phones converge on the latest write of each record, at any page size', async () => {
@@ -8,8 +8,7 @@ test('three phones converge on the latest write of each record, at any page size
 
   const property = fc.asyncProperty(stepsArbitrary, pageSizeArbitrary, async (steps, pageSize) => {
     const phones = await createPhones(PHONE_COUNT);
-    const [{ services, account }] = phones;
-    services.server.accountsByEmail.get(account.email).archive.setPageSize(pageSize);
+    getFakeArchive(phones[0]).setPageSize(pageSize);
     await expectConvergence(phones, steps);
   });
 
