@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { buildListItem, buildPhases, buildTasting } from '@/__tests__/support/builders';
 import { attachPhoto, syncPhones, type Phone } from '@/__tests__/support/syncPhones';
 import { createSampleTastings } from '@/dev/sampleTastings';
-import { createCigarSvg } from '@/services/illustration/cigarSvg';
+
+import { renderSamplePhoto } from '../support/samplePhoto';
 
 const samples = createSampleTastings(98, new Date());
 
@@ -37,21 +38,11 @@ const listItems = samples.slice(0, 12).map((sample, index) =>
   }),
 );
 
-/** The repository has no photographs, so the browser draws one. */
-async function drawPhoto(page: Page) {
-  const { markup } = createCigarSvg(photographedTasting, 'photo', { smokedThirds: 1 });
-  await page.setContent(`
-    <body style="margin: 0; height: 100vh; display: grid; place-items: center;
-      background: radial-gradient(#8a949a, #2b3236)">
-      <div style="width: 65%; rotate: 12deg">${markup}</div>
-    </body>`);
-  return Uint8Array.from(await page.screenshot({ type: 'jpeg' })).buffer;
-}
-
 export async function uploadSampleArchive(phone: Phone, page: Page) {
   await phone.tastings.writeRecords(() => [...samples, unscoredTasting, longTasting]);
   await phone.listItems.writeRecords(() => listItems);
   const photoKey = await attachPhoto(phone, photographedTasting.id);
-  await phone.services.photos.writePhoto(photoKey, await drawPhoto(page));
+  const photo = Uint8Array.from(await renderSamplePhoto(page));
+  await phone.services.photos.writePhoto(photoKey, photo.buffer);
   await syncPhones(phone);
 }

@@ -3,7 +3,8 @@ import path from 'node:path';
 
 import { editTasting, syncPhones } from '@/__tests__/support/syncPhones';
 import { runQuery } from '@/dev/scripts/database';
-import { PROJECT_ROOT } from '@/dev/scripts/processes';
+import { findFreePort, PROJECT_ROOT } from '@/dev/scripts/processes';
+import { startServer } from '@/dev/scripts/server';
 
 import { signIn, submitForm, test, waitForResetLink } from '../portal/portalTest';
 import {
@@ -73,6 +74,17 @@ for (const locale of ['en-GB', 'it-IT']) {
       await submitForm(page, { password: 'a new password' });
       await capturePage(page, 'reset-done');
       await captureUrl(page, link, 'reset-link-used');
+    });
+
+    test('server without e-mail', async ({ page, backend: { databaseUrl, mediaDirectory } }) => {
+      const address = { host: '127.0.0.1', port: await findFreePort() };
+      const options = { ...address, databaseUrl, mediaDirectory, smtpPort: null };
+      const server = await startServer(options, 'ignore');
+      try {
+        await captureUrl(page, `${server.url}/portal/forgot-password`, 'reset-unavailable');
+      } finally {
+        await server.stop('SIGKILL');
+      }
     });
 
     test('empty account', async ({ page, phone }) => {

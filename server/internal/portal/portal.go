@@ -29,7 +29,7 @@ type portal struct {
 
 // NewHandler returns the handler of / and of every path under /portal/. publicURL may be empty.
 func NewHandler(b *backend.Backend, publicURL string, now func() time.Time, logger *slog.Logger) (http.Handler, error) {
-	staticVersion, err := hashStaticFiles()
+	staticPaths, staticVersion, err := scanStaticFiles()
 	if err != nil {
 		return nil, err
 	}
@@ -47,7 +47,7 @@ func NewHandler(b *backend.Backend, publicURL string, now func() time.Time, logg
 	}
 
 	mux := http.NewServeMux()
-	mux.Handle("GET /portal/static/{version}/{file...}", newStaticHandler(staticVersion))
+	registerStaticFiles(mux, staticPaths, staticVersion)
 	for pattern, handler := range p.listRoutes() {
 		mux.Handle(pattern, p.adaptHandler(handler))
 	}

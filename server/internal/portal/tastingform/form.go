@@ -76,7 +76,7 @@ func (f *Form) Parse() (edited apigen.Tasting, isValid bool) {
 	return f.tasting, isValid
 }
 
-// MatchesStored reports whether saving the form would change nothing.
+// MatchesStored reports whether saving the form would change nothing. It calls Parse.
 func (f *Form) MatchesStored() bool {
 	edited, isValid := f.Parse()
 	for name, field := range New(edited, f.translator, f.now).Fields {

@@ -17,7 +17,7 @@ import (
 var localeFiles embed.FS
 
 // "app" holds the messages that the portal shares with the app, under the app's keys.
-var messageFileNames = []string{"app", "portal", "privacy"}
+var messageFileNames = []string{"app", "portal"}
 
 // Translator produces text in one language.
 type Translator struct {

@@ -44,7 +44,7 @@
   --cedar-text: #4f4135;
 
   --serif: 'Source Serif 4', Georgia, serif;
-  --sans: system-ui, sans-serif;
+  --sans: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Inter, sans-serif;
   --radius-input: 12px;
   --radius-button: 14px;
   --radius-card: 16px;
@@ -104,6 +104,7 @@ h3 {
 
 h1 {
   font-size: clamp(1.625rem, 1.3rem + 1.2vw, 2.375rem);
+  text-wrap: balance;
 }
 
 h2 {

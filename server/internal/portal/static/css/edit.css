@@ -34,8 +34,19 @@ html {
 }
 
 .editor-credentials {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 15rem), 1fr));
   gap: 12px;
-  max-width: 420px;
+  max-width: 44rem;
+}
+
+.editor-credentials > :not(.field) {
+  grid-column: 1 / -1;
+  margin-block: -6px;
+}
+
+.editor-credentials input {
+  background: var(--background);
 }
 
 .editor-columns {
@@ -188,6 +199,15 @@ details:not([open]) ~ .flavour-family > :not(:has(:checked, :focus)) {
 
   .score-scale {
     grid-template-columns: repeat(12, 1fr);
+  }
+
+  .flavour-family {
+    padding-left: 6rem;
+  }
+
+  .flavour-family .label {
+    width: calc(6rem - 6px);
+    margin: 0 0 0 -6rem;
   }
 }
 

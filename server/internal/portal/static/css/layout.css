@@ -121,7 +121,7 @@ main {
 
 /* As in the app, the tabs float at the bottom of a narrow screen. */
 @media screen and (width < 760px) {
-  body:has(.tabs) {
+  body:has(.tabs, .editor-actions) {
     padding-bottom: 76px;
   }
 

@@ -1,13 +1,17 @@
 .toolbar {
   display: flex;
   flex-wrap: wrap;
-  justify-content: space-between;
-  gap: 10px 20px;
+  align-items: center;
+  gap: 10px 8px;
+}
+
+.toolbar nav {
+  margin-left: auto;
 }
 
 .search {
   position: relative;
-  flex: 1 1 280px;
+  flex: 1 1 200px;
   max-width: 614px;
 }
 
@@ -84,6 +88,14 @@ a.entry:hover {
 }
 
 @media (width < 760px) {
+  .toolbar nav {
+    width: 100%;
+  }
+
+  .toolbar nav .chip {
+    flex: auto;
+  }
+
   .pagination [rel] {
     display: none;
   }
@@ -115,6 +127,13 @@ a.entry:hover {
 
   .gallery .entry-text {
     padding-left: 8px;
+  }
+
+  .gallery h2 {
+    display: -webkit-box;
+    overflow: hidden;
+    -webkit-box-orient: vertical;
+    -webkit-line-clamp: 2;
   }
 
   .gallery .score {

@@ -45,6 +45,10 @@
   margin-block: 2px 4px;
 }
 
+.tasting-heading .secondary {
+  font-size: clamp(0.875rem, 2vw, 1rem);
+}
+
 .score-ring {
   width: clamp(72px, 8vw, 108px);
 }

@@ -9,7 +9,7 @@
       <span class="avatar" aria-hidden="true">{{printf "%.1s" .Nickname}}</span>
       <div>
         <h2>{{.Nickname}}</h2>
-        <p class="secondary">{{.Email}}</p>
+        <p class="caption">{{.Email}}</p>
       </div>
     </section>
     <div class="card menu">

@@ -52,7 +52,7 @@
         <p>{{t .ErrorKey}}</p>
       </div>
       {{with .Credentials}}
-        <div class="editor-credentials stack">
+        <div class="editor-credentials">
           {{template "email-field" .}}
           {{template "password-field" .}}
           <a class="text-link" href="/portal/forgot-password" target="_blank">{{t "forgotPassword.link"}}</a>

@@ -25,7 +25,11 @@
       <button class="button button-plain" aria-label="{{t "common.search"}}">{{template "icon" "search"}}</button>
       {{range $name, $values := .ListKeptParameters}}<input type="hidden" name="{{$name}}" value="{{index $values 0}}">{{end}}
     </form>
-    <nav class="chips" aria-label="{{t "tastings.sortAndFilter"}}">
+    <a class="chip" href="{{.FormatFavouritesTogglePath}}" aria-label="{{t "journal.favouritesOnly"}}"
+      title="{{t "journal.favouritesOnly"}}" {{if .IsFavouritesOnly}}aria-current="true"{{end}}>
+      {{template "icon" "heart"}}
+    </a>
+    <nav class="chips" aria-label="{{t "tastings.sort"}}">
       {{range .ListSortLinks}}
         {{$label := t (printf "journal.sortFields.%s" .Field)}}
         {{if .IsCurrent}}
@@ -37,10 +41,6 @@
           <a class="chip" href="{{.Path}}" aria-label="{{t "journal.sortLabels.inactive" "field" $label}}">{{$label}}</a>
         {{end}}
       {{end}}
-      <a class="chip" href="{{.FormatFavouritesTogglePath}}" aria-label="{{t "journal.favouritesOnly"}}"
-        title="{{t "journal.favouritesOnly"}}" {{if .IsFavouritesOnly}}aria-current="true"{{end}}>
-        {{template "icon" "heart"}}
-      </a>
     </nav>
   </div>
 {{end}}

@@ -6,25 +6,26 @@
   <article class="policy">
     <header class="stack">
       <h1>{{t "privacy.title"}}</h1>
-      <p class="prose secondary">{{t "privacy.summary"}}</p>
+      <p class="prose secondary">{{t "settings.privacy.summary.body"}}</p>
     </header>
     <div class="stack">
-      {{template "policy-section" "phone"}}
-      {{template "policy-section" "account"}}
-      {{template "policy-section" "archive"}}
-      {{template "policy-section" "chat"}}
-      {{template "policy-section" "requests"}}
-      {{template "policy-section" "crashes"}}
-      {{template "policy-section" "cookies"}}
-      {{template "policy-section" "deletion"}}
+      {{template "policy-section" "privacy.phone."}}
+      {{template "policy-section" "settings.privacy.account."}}
+      {{template "policy-section" "settings.privacy.cloud."}}
+      {{template "policy-section" "privacy.chat."}}
+      {{template "policy-section" "settings.privacy.catalogue."}}
+      {{template "policy-section" "settings.privacy.crashes."}}
+      {{template "policy-section" "privacy.cookies."}}
+      {{template "policy-section" "privacy.deletion."}}
       <a class="button" href="/portal/account/delete">{{t "deleteAccount.action"}}</a>
     </div>
   </article>
 {{end}}
 
+{{/* Takes a key prefix. */}}
 {{define "policy-section"}}
   <section class="card">
-    <h2>{{t (printf "privacy.%s.title" .)}}</h2>
-    <p class="prose">{{t (printf "privacy.%s.text" .)}}</p>
+    <h2>{{t (print . "title")}}</h2>
+    <p class="prose">{{t (print . "body")}}</p>
   </section>
 {{end}}
