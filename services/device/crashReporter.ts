@@ -9,10 +9,23 @@ export interface CrashReporter {
   setUserId: (userId: string | null) => void;
 }
 
+// Bugsnag copies a thrown value or a `cause` that is not an Error into these metadata sections.
+const THROWN_VALUE_SECTIONS = [
+  'error cause',
+  'promise rejection tracking',
+  'ErrorUtils globalHandler',
+];
+
 /** A library's message may quote the text that it failed on, so only our own messages are sent. */
 function removeUserContent(event: Event): void {
+  for (const section of THROWN_VALUE_SECTIONS) event.clearMetadata(section);
   if (event.originalError instanceof InvalidValueError) return;
-  for (const error of event.errors) error.errorMessage = '';
+
+  for (const error of event.errors) {
+    // The stack text starts with the message, so a line such as "at home 21:30" parses as a frame.
+    error.stacktrace = error.stacktrace.filter(({ file }) => !error.errorMessage.includes(file));
+    error.errorMessage = '';
+  }
 }
 
 /** Without `apiKey`, nothing is reported. */
@@ -21,8 +34,14 @@ export function createCrashReporter(apiKey: string | undefined): CrashReporter {
 
   // Bugsnag uses NetInfo, which by default polls a Google address on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  // Breadcrumbs would carry console arguments and request URLs.
-  Bugsnag.start({ apiKey, enabledBreadcrumbTypes: [], onError: removeUserContent });
+  Bugsnag.start({
+    apiKey,
+    // Breadcrumbs would carry console arguments and request URLs.
+    enabledBreadcrumbTypes: [],
+    // Session tracking would report every launch, and the privacy page promises no analytics.
+    autoTrackSessions: false,
+    onError: removeUserContent,
+  });
 
   return {
     reportError: (error) =>
