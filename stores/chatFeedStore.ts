@@ -17,7 +17,7 @@ import type { Services } from '@/services/services';
 
 import type { ReadonlyStore } from './readonlyStore';
 
-export interface ChatFeedState {
+interface ChatFeedState {
   timeline: Timeline;
   connection: 'connecting' | 'online' | 'offline' | 'serverError';
   /** The state of the messages that precede the timeline. */

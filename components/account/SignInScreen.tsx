@@ -3,8 +3,11 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { CigarIllustration } from '@/components/catalogue/CigarIllustration';
 import { Button } from '@/components/ui/Button';
+import { CedarBackdrop } from '@/components/ui/CedarBackdrop';
 import { Footnote } from '@/components/ui/Footnote';
 import { TextField } from '@/components/ui/form/TextField';
 import { Group } from '@/components/ui/Group';
@@ -12,6 +15,7 @@ import { goBack } from '@/components/ui/navigation/goBack';
 import { LeaveGuard } from '@/components/ui/navigation/LeaveGuard';
 import { FormBody } from '@/components/ui/screen/FormBody';
 import { Screen } from '@/components/ui/screen/Screen';
+import { spacing } from '@/constants/theme';
 import { useSession } from '@/hooks/useSession';
 import { useStores } from '@/hooks/useStores';
 import {
@@ -19,6 +23,7 @@ import {
   MIN_PASSWORD_LENGTH,
   type SignInMode,
 } from '@/services/account/accountForms';
+import { EMBLEM_CIGAR } from '@/services/illustration/cigarGeometry';
 
 import { EmailField, PasswordField } from './CredentialFields';
 import { FailureNotice } from './FailureNotice';
@@ -40,7 +45,7 @@ export function SignInScreen({ initialMode }: { initialMode: SignInMode }): Reac
   const { control } = form;
   const { isDirty } = form.formState;
   const email = useWatch({ control, name: 'email' });
-  const { submitForm, isSubmitting, failure } = useAccountSubmit(
+  const { submitForm, isSubmitting, failure, clearErrors } = useAccountSubmit(
     form,
     ['nickname', 'email', 'password'],
     ({ nickname, ...credentials }) =>
@@ -52,7 +57,7 @@ export function SignInScreen({ initialMode }: { initialMode: SignInMode }): Reac
   }, [isSignedIn, isFocused]);
 
   function switchMode(): void {
-    form.clearErrors();
+    clearErrors();
     setMode(isSignUp ? 'signIn' : 'signUp');
   }
 
@@ -66,6 +71,9 @@ export function SignInScreen({ initialMode }: { initialMode: SignInMode }): Reac
   return (
     <Screen title={t(`account.${mode}.action`)}>
       <FormBody footer={footer}>
+        <CedarBackdrop variant="hero" style={styles.emblem}>
+          <CigarIllustration cigar={EMBLEM_CIGAR} />
+        </CedarBackdrop>
         <FormIntroduction
           title={t(`account.${mode}.title`)}
           message={t(`account.${mode}.message`)}
@@ -108,9 +116,13 @@ export function SignInScreen({ initialMode }: { initialMode: SignInMode }): Reac
         ) : (
           <ForgotPasswordButton email={email} />
         )}
-        <Button variant="plain" label={t(`account.${mode}.switchMode`)} onPress={switchMode} />
+        <Button variant="tonal" label={t(`account.${mode}.switchMode`)} onPress={switchMode} />
       </FormBody>
       <LeaveGuard hasUnsavedChanges={isSignUp && isDirty && !isSignedIn} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  emblem: { minHeight: 0, paddingVertical: spacing.lg },
+});

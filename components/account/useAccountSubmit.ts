@@ -11,6 +11,7 @@ interface AccountSubmit {
   submitForm: () => void;
   isSubmitting: boolean;
   failure: FormFailure | null;
+  clearErrors: () => void;
 }
 
 /** Shows a refusal under the one of `fields` that caused it, and any other error as `failure`. */
@@ -47,5 +48,10 @@ export function useAccountSubmit<Values extends FieldValues>(
     void form.handleSubmit((values) => sendRequest(values).catch(handleError))();
   }
 
-  return { submitForm, isSubmitting, failure };
+  function clearErrors(): void {
+    form.clearErrors();
+    setFailure(null);
+  }
+
+  return { submitForm, isSubmitting, failure, clearErrors };
 }

@@ -12,7 +12,7 @@ import type { Session } from '@/stores/sessionStore';
 
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
-import { RoomNotice, RoomPlaceholder } from './RoomStatus';
+import { RoomNotice } from './RoomStatus';
 import { RulesSheet } from './RulesSheet';
 import { useChatRoom, useChatRows } from './useChatRoom';
 
@@ -48,14 +48,8 @@ export function ChatRoomScreen({ session }: { session: Session }): ReactElement 
 
   return (
     <Screen title={t('chat.title')} trailing={rulesButton}>
-      {rows.length === 0 ? (
-        <RoomPlaceholder feed={room.feed} />
-      ) : (
-        <>
-          <RoomNotice room={room} />
-          <MessageList listRef={listRef} room={room} rows={rows} />
-        </>
-      )}
+      {rows.length > 0 && <RoomNotice room={room} />}
+      <MessageList listRef={listRef} room={room} rows={rows} />
       <Composer
         composer={room.composer}
         onSend={hasAcceptedRules ? sendDraft : () => showRules({ needsAcceptance: true })}

@@ -10,13 +10,14 @@ import {
 import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/constants/theme';
-import { listIncomingTimes, type ChatRow } from '@/services/chat/chatRows';
+import { countUnreadRows, type ChatRow } from '@/services/chat/chatRows';
 import type { ChatRoom } from '@/stores/chatRoom';
 
 import { HistoryStatus } from './HistoryStatus';
 import { LatestMessagesButton } from './LatestMessagesButton';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
+import { RoomPlaceholder } from './RoomStatus';
 import { useKeyboardOffset } from './useKeyboardOffset';
 
 /** The list follows new messages while its end is within this fraction of its height. */
@@ -30,7 +31,6 @@ const SCROLL_ANCHORING = {
 interface MessageListProps {
   listRef: RefObject<FlashListRef<ChatRow> | null>;
   room: ChatRoom;
-  /** Not empty: FlashList starts from the bottom only if it has rows when it mounts. */
   rows: ChatRow[];
 }
 
@@ -44,15 +44,15 @@ function MessageScrollView(props: ScrollViewProps): ReactElement {
   return <KeyboardChatScrollView {...props} offset={keyboardOffset} />;
 }
 
+/** Stays mounted without rows: `KeyboardChatScrollView` ignores a keyboard that opened before it. */
 export function MessageList({ listRef, room, rows }: MessageListProps): ReactElement {
   const [menu, setMenu] = useState<{ row: ChatRow; isVisible: boolean } | null>(null);
-  // The time of the latest incoming message when the reader scrolled up. Null while at the end.
-  const [lastReadTime, setLastReadTime] = useState<string | null>(null);
-  const isAtEnd = lastReadTime === null;
+  // The rows as they were when the reader scrolled up. Null while the reader is at the end.
+  const [readRows, setReadRows] = useState<ChatRow[] | null>(null);
+  const isAtEnd = readRows === null;
 
   function trackScroll(event: NativeScrollEvent): void {
-    if (isNearEnd(event)) setLastReadTime(null);
-    else if (isAtEnd) setLastReadTime(listIncomingTimes(rows).at(-1) ?? '');
+    setReadRows(isNearEnd(event) ? null : (readRows ?? rows));
   }
 
   // The list shrinks when the composer grows or a notice appears.
@@ -74,6 +74,7 @@ export function MessageList({ listRef, room, rows }: MessageListProps): ReactEle
         renderItem={({ item }) => <MessageRow row={item} room={room} onOpenMenu={openMenu} />}
         renderScrollComponent={MessageScrollView}
         ListHeaderComponent={<HistoryStatus feed={room.feed} />}
+        ListEmptyComponent={<RoomPlaceholder feed={room.feed} />}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onStartReached={room.feed.loadOlderMessages}
         onStartReachedThreshold={1}
@@ -85,7 +86,7 @@ export function MessageList({ listRef, room, rows }: MessageListProps): ReactEle
       />
       {!isAtEnd && (
         <LatestMessagesButton
-          unreadCount={listIncomingTimes(rows).filter((sentAt) => sentAt > lastReadTime).length}
+          unreadCount={countUnreadRows(rows, readRows)}
           onPress={() => listRef.current?.scrollToEnd()}
         />
       )}

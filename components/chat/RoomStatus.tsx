@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,18 +8,20 @@ import { LoadingState } from '@/components/ui/LoadingState';
 import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
+import { createThemedStyles } from '@/hooks/useTheme';
 import type { ChatFeedStore } from '@/stores/chatFeedStore';
 import type { ChatRoom } from '@/stores/chatRoom';
 
 const FAILURE_ICONS = { offline: 'offline', serverError: 'warning' } as const;
 
-/** Replaces the list while there is no message to show. */
+/** Fills the list while there is no message to show. */
 export function RoomPlaceholder({ feed }: { feed: ChatFeedStore }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const connection = useStore(feed, (state) => state.connection);
 
   return (
-    <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.placeholder}>
+    <View style={styles.placeholder}>
       {connection === 'connecting' && <LoadingState label={t('chat.loading')} />}
       {connection === 'online' && (
         <EmptyState icon="chat" title={t('chat.empty.title')} message={t('chat.empty.message')} />
@@ -32,13 +34,14 @@ export function RoomPlaceholder({ feed }: { feed: ChatFeedStore }): ReactElement
           action={{ label: t('common.tryAgain'), onPress: feed.pollNow }}
         />
       )}
-    </ScrollView>
+    </View>
   );
 }
 
 /** Stays above the list while polls fail or the user is banned. */
 export function RoomNotice({ room }: { room: ChatRoom }): ReactElement | null {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { supportEmail } = useServices();
   const connection = useStore(room.feed, (state) => state.connection);
   const isBanned = useStore(room.account, ({ outbox }) =>
@@ -71,7 +74,7 @@ export function RoomNotice({ room }: { room: ChatRoom }): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
-  placeholder: { paddingHorizontal: spacing.lg, paddingTop: spacing.xxl },
-  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});
+const useStyles = createThemedStyles((colors) => ({
+  placeholder: { paddingTop: spacing.xxl },
+  notice: { paddingHorizontal: spacing.xs, backgroundColor: colors.surface },
+}));

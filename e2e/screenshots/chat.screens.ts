@@ -39,6 +39,14 @@ async function sendMessage(app, text: string) {
   await app.pressButton('Send');
 }
 
+async function scrollUpTo(page: Page, text: string) {
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, -400);
+    await expect(page.getByText(text)).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+}
+
 test('conversation', async ({ app, page }) => {
   const postMessage = await stubRoom(page);
   postMessage('maduro_fan', 'How long do you rest a new box before the first one?', 3);
@@ -51,6 +59,9 @@ test('conversation', async ({ app, page }) => {
   await stubApiError(page, 'POST /chat/messages', 503, 'unavailable');
   await sendMessage(app, 'Aged rum, no ice.');
   await app.captureScreen('chat/not-sent');
+  await app.pressButton('Aged rum, no ice.');
+  await app.captureScreen('chat/unsent-menu');
+  await app.pressButton('Close');
   await stubApiError(page, 'POST /chat/messages', 400, 'message_blocked');
   await sendMessage(app, 'Two boxes for sale');
   await page.getByText(/isn’t allowed/).waitFor();
@@ -91,17 +102,28 @@ test('reading older messages', async ({ app, page }) => {
   postMessage('maduro_fan', 'A long message. '.repeat(30));
   await expect(page.getByText(/A long message/)).toBeInViewport({ ratio: 1, timeout: 30_000 });
 
-  await page.mouse.move(200, 400);
-  await expect(async () => {
-    await page.mouse.wheel(0, -400);
-    await expect(page.getByText('Message 25')).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+  await scrollUpTo(page, 'Message 25');
   postMessage('maduro_fan', 'What did you pair them with?');
   await page.getByText('1 new message').waitFor();
   await expect(page.getByText('Message 25')).toBeInViewport();
   await app.captureScreen('chat/new-messages');
   await app.pressButton('1 new message');
   await expect(page.getByText('What did you pair them with?')).toBeInViewport();
+});
+
+test('waiting for the rate limit, and older messages that fail to load', async ({ app, page }) => {
+  const postMessage = await stubRoom(page);
+  for (const index of range(100)) postMessage('lancero38', `Message ${index}`);
+  await page.route(/before=/, (route) => route.abort());
+  await stubApiError(page, 'POST /chat/messages', 429, 'rate_limited');
+  await openChat(app);
+  await page.getByText('Message 99').waitFor();
+  await scrollUpTo(page, 'Couldn’t load more');
+  await app.captureScreen('chat/history-failed');
+  await sendMessage(app, 'Aged rum, no ice.');
+  await app.pressButton('Accept and send');
+  await expect(page.getByText('Sending…')).toBeInViewport();
+  await app.captureScreen('chat/sending');
 });
 
 test('blocking', async ({ app, page }) => {
@@ -112,6 +134,7 @@ test('blocking', async ({ app, page }) => {
   await app.captureScreen('chat/message-menu');
   await app.pressButton(/Block box_dealer/);
   await page.getByText('You blocked box_dealer.').waitFor();
+  await app.captureScreen('chat/user-blocked');
   await app.openApp('/blocked-users');
   await app.captureScreen('chat/blocked-users');
   await app.pressButton('Unblock box_dealer');

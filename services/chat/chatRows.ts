@@ -1,5 +1,5 @@
 import { differenceInCalendarDays, format, isSameDay } from 'date-fns';
-import { uniqBy } from 'es-toolkit';
+import { takeRightWhile, uniqBy } from 'es-toolkit';
 
 import type { ChatMessage, User } from '@/services/api/schema.gen';
 import type { Formatter } from '@/services/locale/formatter';
@@ -48,9 +48,11 @@ export function listChatRows(timeline: Timeline, local: LocalChatState, user: Us
   });
 }
 
-/** The server's timestamps of the messages from other users, oldest first. */
-export function listIncomingTimes(rows: ChatRow[]): string[] {
-  return rows.filter((row) => !row.isOwn).map((row) => row.sentAt);
+/** Counts the messages from other users that have arrived after `readRows`. */
+export function countUnreadRows(rows: ChatRow[], readRows: ChatRow[]): number {
+  const readIds = new Set(readRows.map(({ id }) => id));
+  const incomingRows = rows.filter((row) => !row.isOwn);
+  return takeRightWhile(incomingRows, ({ id }) => !readIds.has(id)).length;
 }
 
 export function formatMessageDay(sentAt: string, now: Date, formatter: Formatter): string {
