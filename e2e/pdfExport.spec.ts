@@ -82,6 +82,21 @@ test('continues a long index on a second page', async ({ printPdf }) => {
   expect(pageTexts[1]).toMatch(/^20 /m);
 });
 
+test('prints 500 entries with photos to a file that fits an e-mail', async ({ printPdf }) => {
+  test.slow();
+  // A 25 MB message, less the third that base64 adds to an attachment.
+  const maxAttachmentBytes = 18_000_000;
+  const tastings = createSampleTastings(500, FAKE_NOW).map((tasting) => ({
+    ...tasting,
+    photoUri: LANDSCAPE_PHOTO,
+  }));
+
+  const pdf = await printPdf({ document: buildArchiveDocument(tastings) });
+
+  expect(new Set(pdf.photoPageNumbers).size).toBe(500);
+  expect(pdf.byteCount).toBeLessThan(maxAttachmentBytes);
+});
+
 test('embeds the three faces of the serif and uses no other font', async ({ printPdf }) => {
   const { fonts } = await printPdf({ document: createTastingDocument(partagas) });
 

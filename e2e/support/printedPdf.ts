@@ -1,5 +1,6 @@
 import { test as baseTest } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
+import { statSync } from 'node:fs';
 
 import { buildPdfJob } from '@/__tests__/support/exportBuilders';
 import { readPdfFonts } from '@/__tests__/support/pdfFonts';
@@ -12,7 +13,7 @@ export const LANDSCAPE_PHOTO = 'landscape.jpg';
 export const PORTRAIT_PHOTO = 'portrait.jpg';
 
 function runPoppler(command: string, ...args: string[]) {
-  return execFileSync(command, args, { encoding: 'utf8' });
+  return execFileSync(command, args, { encoding: 'utf8', maxBuffer: Infinity });
 }
 
 function inspectPdf(path: string) {
@@ -22,6 +23,7 @@ function inspectPdf(path: string) {
   return {
     pageTexts: pages.map((text) => text.replace(/ +/g, ' ').replace(/^ /gm, '')),
     photoPageNumbers: imageRows.filter((row) => row.includes('jpeg')).map((row) => parseInt(row)),
+    byteCount: statSync(path).size,
     info: runPoppler('pdfinfo', path),
     fonts: runPoppler('pdffonts', path),
   };

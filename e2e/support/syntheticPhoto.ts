@@ -3,12 +3,15 @@ import type { Page } from '@playwright/test';
 import { EMBLEM_CIGAR } from '@/services/illustration/cigarGeometry';
 import { createCigarSvg } from '@/services/illustration/cigarSvg';
 
+// Every photo differs, because a PDF stores identical images only once.
+let nextSeed = 1;
+
 // A cigar on wood grain. The noise makes it compress about as poorly as a photograph.
 function createSceneSvg(width: number, height: number) {
   const cigar = createCigarSvg(EMBLEM_CIGAR, 'photo', {}).markup;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <filter id="wood">
-      <feTurbulence type="fractalNoise" baseFrequency="0.012 0.09" numOctaves="5" />
+      <feTurbulence type="fractalNoise" baseFrequency="0.012 0.09" numOctaves="5" seed="${nextSeed++}" />
       <feColorMatrix values=".9 0 0 0 -.22  .55 0 0 0 -.14  .3 0 0 0 -.08  0 0 0 0 1" />
     </filter>
     <rect width="100%" height="100%" filter="url(#wood)" />

@@ -1,16 +1,17 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PreviewBody } from '@/components/sharing/PreviewBody';
 import { useShareAction } from '@/components/sharing/useShareAction';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenFooter } from '@/components/ui/screen/ScreenFooter';
+import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { joinCaption } from '@/services/locale/formatter';
 import type { PdfFile } from '@/services/sharing/pdf/createPdf';
 import type { PdfDocument } from '@/services/sharing/pdf/pdfDocument';
 import { mailPdf, sharePdf } from '@/services/sharing/pdf/sendPdf';
+import { formatTastingCount } from '@/services/statistics/statisticsText';
 
 import { PdfSummary } from './PdfSummary';
 
@@ -22,7 +23,8 @@ interface PdfReadyProps {
 
 /** Opens the e-mail by itself, unless the user should first read that photos are missing. */
 export function PdfReady({ document, file, onRetry }: PdfReadyProps): ReactElement {
-  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const services = useServices();
   const { isSharing, startShare } = useShareAction(t('sharing.pdf.sendFailed'));
   const { title, tastings, isArchive } = document;
@@ -48,7 +50,7 @@ export function PdfReady({ document, file, onRetry }: PdfReadyProps): ReactEleme
       <PreviewBody>
         <PdfSummary
           title={t('sharing.pdf.ready')}
-          caption={joinCaption(title, isArchive && t('sharing.pdf.tastingCount', { count }))}
+          caption={joinCaption(title, isArchive && formatTastingCount(count, formatter))}
         />
         {!hasAllPhotos && (
           <Notice

@@ -27,7 +27,9 @@ export function renderScoreRing(finalScore: number): Html {
 }
 
 function renderPoint({ x, y, score }: ChartPoint): Html {
-  return html`<circle cx="${x}" cy="${y}" r="9" /><text x="${x}" y="${y}" dy="3.2">${score}</text>`;
+  return html`<line x1="${x}" y1="${y}" x2="${x}" y2="100%" />
+    <circle cx="${x}" cy="${y}" r="9" />
+    <text x="${x}" y="${y}" dy="3.2">${score}</text>`;
 }
 
 export function renderPhaseChart(phases: readonly PhaseNote[], t: TFunction): Html {

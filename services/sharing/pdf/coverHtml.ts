@@ -1,8 +1,9 @@
-import { compact, mean, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 
 import { EMBLEM_CIGAR } from '@/services/illustration/cigarGeometry';
 import { createCigarSvg } from '@/services/illustration/cigarSvg';
 import type { Formatter } from '@/services/locale/formatter';
+import { calculateAverageScore, isScored } from '@/services/statistics/scores';
 import { formatScore } from '@/services/tastings/phases';
 import type { Tasting } from '@/services/tastings/tasting';
 import { listKnownFacts, type Fact } from '@/services/tastings/tastingFacts';
@@ -12,19 +13,22 @@ import { html, trustMarkup, type Html } from './html';
 import type { PdfDocument } from './pdfDocument';
 
 function listTotals(tastings: readonly Tasting[], { t, formatNumber }: Formatter): Fact[] {
-  const scores = tastings.map(({ finalScore }) => finalScore).filter((score) => score !== null);
-  const averageScore = scores.length > 0 ? formatNumber(Math.round(mean(scores))) : null;
-  const brandCount = uniq(tastings.map(({ brand }) => foldText(brand))).length;
-  const countryCount = uniq(compact(tastings.map(({ country }) => country))).length;
+  const scoredTastings = tastings.filter(isScored);
+  const averageScore =
+    scoredTastings.length > 0 ? formatScore(calculateAverageScore(scoredTastings)) : null;
+
+  function describeCount(subject: 'tastings' | 'brands' | 'countries', count: number): Fact {
+    return {
+      label: t(`sharing.document.${subject}`, { count }),
+      value: count > 0 ? formatNumber(count) : '',
+    };
+  }
 
   return listKnownFacts([
-    { label: t('sharing.document.tastings'), value: formatNumber(tastings.length) },
+    describeCount('tastings', tastings.length),
     { label: t('sharing.document.averageScore'), value: averageScore },
-    { label: t('sharing.document.brands'), value: formatNumber(brandCount) },
-    {
-      label: t('sharing.document.countries'),
-      value: countryCount > 0 ? formatNumber(countryCount) : null,
-    },
+    describeCount('brands', uniq(tastings.map(({ brand }) => foldText(brand))).length),
+    describeCount('countries', uniq(compact(tastings.map(({ country }) => country))).length),
   ]);
 }
 

@@ -9,7 +9,7 @@ const HAIRLINE = `0.5pt solid ${colors.separator}`;
 const BASE_STYLES = `
   * { box-sizing: border-box; margin: 0; padding: 0; }
   html {
-    font: 10.5pt/14.5pt 'Tercio Serif', Georgia, serif;
+    font: 10pt/13.5pt 'Tercio Serif', Georgia, serif;
     color: ${colors.text};
     overflow-wrap: anywhere;
     -webkit-text-size-adjust: none;
@@ -70,16 +70,16 @@ const HEADING_STYLES = `
 
 const OVERVIEW_STYLES = `
   .overview { display: flex; gap: 22pt; margin-bottom: 16pt; break-inside: avoid; }
-  .photo, .illustration { height: 204pt; border-radius: 3pt; }
+  .photo, .illustration { height: 189pt; border-radius: 3pt; }
   .photo { flex: none; min-width: 22%; max-width: 62%; object-fit: cover; }
   .illustration {
-    width: 272pt; padding: 20pt;
+    width: 272pt; padding: 16pt;
     background: linear-gradient(170deg, ${cedarColors.light}, ${cedarColors.dark});
   }
   .illustration:only-child { width: 100%; padding: 20pt 70pt; }
   .illustration svg { width: 100%; height: 100%; overflow: visible; }
   .facts { flex: 1; }
-  .facts div { display: flex; align-items: baseline; gap: 10pt; padding: 3.7pt 0; }
+  .facts div { display: flex; align-items: baseline; gap: 10pt; padding: 3.4pt 0; }
   .facts div + div { border-top: ${HAIRLINE}; }
   .facts dd { flex: 1; text-align: right; }`;
 
@@ -89,14 +89,17 @@ const NOTES_STYLES = `
     margin-bottom: 16pt; padding-left: 12pt; border-left: 2pt solid ${colors.accent};
     font-size: 13pt; line-height: 18pt; font-style: italic;
   }
-  .row { display: flow-root; padding: 6pt 0 6pt 170pt; border-top: ${HAIRLINE}; }
-  .row h2 { float: left; width: 150pt; margin-left: -170pt; }
+  .row { display: flow-root; padding: 6pt 0 6pt 158pt; border-top: ${HAIRLINE}; }
+  /* Trailing space that overflowed the page would print a blank one. */
+  article > :last-child { margin-bottom: 0; padding-bottom: 0; }
+  .row h2 { float: left; width: 140pt; margin-left: -158pt; }
   .row h2:not(.label) { font-size: inherit; }
   .row h2 strong { float: right; font-size: 12pt; color: ${colors.primary}; }
   .flavours { font-style: italic; color: ${colors.accentText}; break-before: avoid; }
   .chart { break-inside: avoid; }
   .chart svg { width: 100%; }
   .chart polyline { fill: none; stroke: ${colors.primary}; stroke-width: 1.25; }
+  .chart line { stroke: ${colors.separator}; stroke-width: 0.75; }
   .chart circle { fill: ${colors.primary}; }
   .chart text { font-size: 10px; font-weight: 600; text-anchor: middle; fill: ${colors.onPrimary}; }
   .chart-axis { display: flex; font-size: 8.5pt; color: ${colors.textSecondary}; }
