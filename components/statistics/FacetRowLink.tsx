@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -12,8 +11,10 @@ import { isCountFacet, type Facet } from '@/services/statistics/facets';
 import { formatFacetValue, formatTastingCount } from '@/services/statistics/statisticsText';
 import type { FacetRow } from '@/services/statistics/tasteProfile';
 
+import { openMatchingTastings } from './openMatchingTastings';
+
 /** Of the window's width, at the default text size. Larger text takes its room from the bar. */
-const TRACK_WIDTH_RATIO = 0.34;
+const TRACK_WIDTH_RATIO = 0.3;
 const FIGURE_WIDTH = 30;
 
 interface FacetRowLinkProps {
@@ -37,12 +38,12 @@ export function FacetRowLink({ facet, row, caption, maxFigure }: FacetRowLinkPro
     spokenParts.push(formatter.t('statistics.averageScore', { score: figure }));
   }
 
-  function openMatches(): void {
-    router.navigate({ pathname: '/my-taste/[facet]', params: { facet, value: row.value } });
-  }
-
   return (
-    <Touchable aria-label={spokenParts.join(', ')} onPress={openMatches} style={styles.row}>
+    <Touchable
+      aria-label={spokenParts.join(', ')}
+      onPress={() => openMatchingTastings(facet, row.value)}
+      style={styles.row}
+    >
       <View style={styles.texts}>
         <AppText numberOfLines={3}>{label}</AppText>
         {caption !== undefined && (

@@ -2,18 +2,21 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { Footnote } from '@/components/ui/Footnote';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { joinCaption } from '@/services/locale/formatter';
 import { SCORE_FACETS, type CountFacet, type ScoreFacet } from '@/services/statistics/facets';
-import { formatTastingCount } from '@/services/statistics/statisticsText';
+import { formatFacetValue, formatTastingCount } from '@/services/statistics/statisticsText';
 import { canChartFacet, type TasteProfile } from '@/services/statistics/tasteProfile';
 import { MAX_PHASE_SCORE } from '@/services/tastings/phases';
 
 import { ExpandableRows } from './ExpandableRows';
 import { FacetRowLink } from './FacetRowLink';
+import { openMatchingTastings } from './openMatchingTastings';
 
 const MAX_FINAL_SCORE = 100;
 
@@ -55,20 +58,35 @@ export function AverageChart({
   );
 }
 
+/** Shows chips until a value repeats, since bars of equal length would say nothing. */
 export function CountChart({ facet, profile }: ChartProps<CountFacet>): ReactElement | null {
-  const { t, formatNumber } = useFormatter();
+  const formatter = useFormatter();
+  const { t, formatNumber } = formatter;
   if (!canChartFacet(profile, facet)) return null;
   const rows = profile.rows[facet];
+  const maxFigure = rows[0]?.figure;
   const { count, minScore } = profile.bestScored;
 
   return (
     <>
       <Section title={t(`statistics.facets.${facet}.title`)}>
-        <ExpandableRows>
-          {rows.map((row) => (
-            <FacetRowLink key={row.value} facet={facet} row={row} maxFigure={rows[0]?.figure} />
-          ))}
-        </ExpandableRows>
+        {maxFigure === 1 ? (
+          <ChipRow>
+            {rows.map(({ value }) => (
+              <Chip
+                key={value}
+                label={formatFacetValue(facet, value, formatter)}
+                onPress={() => openMatchingTastings(facet, value)}
+              />
+            ))}
+          </ChipRow>
+        ) : (
+          <ExpandableRows>
+            {rows.map((row) => (
+              <FacetRowLink key={row.value} facet={facet} row={row} maxFigure={maxFigure} />
+            ))}
+          </ExpandableRows>
+        )}
       </Section>
       <Footnote>
         {t('statistics.bestScoredNote', { count, formattedCount: formatNumber(count), minScore })}

@@ -79,6 +79,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.separator,
   },
-  texts: { flex: 1, marginLeft: spacing.sm },
+  texts: { flex: 1, marginHorizontal: spacing.sm },
   accessory: { width: spacing.lg },
 }));

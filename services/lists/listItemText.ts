@@ -4,9 +4,9 @@ import { toCalendarDate } from '@/services/units/calendarDate';
 import type { ListItem } from './listItem';
 import { calculateRestDuration } from './restDuration';
 
-/** "Added 2 Nov 2025 · 14 months". Only a humidor row has the time rested. */
+/** "Added 2 Nov 2025 · 14 months". Only a humidor row with cigars left has the time rested. */
 export function describeDateAdded(
-  { list, addedOn }: ListItem,
+  { list, addedOn, quantity }: ListItem,
   now: Date,
   { t, formatDate }: Formatter,
 ): string {
@@ -14,7 +14,7 @@ export function describeDateAdded(
   const { unit, count } = calculateRestDuration(addedOn, now);
   return joinCaption(
     t('lists.addedOn', { date: formatDate(addedOn) }),
-    list === 'humidor' && t(`lists.restDurations.${unit}`, { count }),
+    list === 'humidor' && quantity > 0 && t(`lists.restDurations.${unit}`, { count }),
   );
 }
 

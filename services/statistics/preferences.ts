@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { compact, sum } from 'es-toolkit';
 
 import type { Colour } from '@/services/api/schema.gen';
 import { createGroupKey } from '@/services/text/groupKey';
@@ -44,13 +44,22 @@ export interface Preference {
 }
 
 /** Empty if the trait is unknown. */
-export function getTraitKey(cigar: CigarTraits, trait: Trait): string {
-  if (trait !== 'style') return createGroupKey(cigar[trait] ?? '');
-  return cigar.country && cigar.colour ? cigar.country + WRAPPER_SHADES[cigar.colour] : '';
+function getTraitKey(cigar: CigarTraits, trait: Trait): string {
+  switch (trait) {
+    case 'brand':
+      // Names such as Partagás belong to unrelated makers in Cuba and in other countries.
+      return createGroupKey(cigar.brand) + cigar.country;
+    case 'style':
+      return cigar.country && cigar.colour ? cigar.country + WRAPPER_SHADES[cigar.colour] : '';
+    case 'country':
+      return cigar.country;
+    case 'vitola':
+      return createGroupKey(cigar.vitola ?? '');
+  }
 }
 
 /** By the result of `getTraitKey`. */
-export function indexPreferences(
+function indexPreferences(
   tastings: readonly ScoredTasting[],
   trait: Trait,
 ): Map<string, Preference> {
@@ -74,4 +83,23 @@ export function indexPreferences(
     });
   }
   return preferences;
+}
+
+/** Returns the function that lists a preference for each trait of a cigar that `tastings` share. */
+export function createPreferenceFinder(
+  tastings: readonly ScoredTasting[],
+): (cigar: CigarTraits) => Preference[] {
+  const byBrand = indexPreferences(tastings, 'brand');
+  const byStyle = indexPreferences(tastings, 'style');
+  const byCountry = indexPreferences(tastings, 'country');
+  const byVitola = indexPreferences(tastings, 'vitola');
+
+  return (cigar) =>
+    compact([
+      // The second key matches the tastings of the brand that have no country.
+      byBrand.get(getTraitKey(cigar, 'brand')) ?? byBrand.get(createGroupKey(cigar.brand)),
+      byStyle.get(getTraitKey(cigar, 'style')),
+      byCountry.get(getTraitKey(cigar, 'country')),
+      byVitola.get(getTraitKey(cigar, 'vitola')),
+    ]);
 }

@@ -1,10 +1,11 @@
-import { compact, orderBy, sumBy, uniq, uniqBy } from 'es-toolkit';
+import { orderBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { CatalogueCigar } from '@/services/api/schema.gen';
 import type { Tasting } from '@/services/tastings/tasting';
+import { createGroupKey } from '@/services/text/groupKey';
 
 import { indexLatestTastings } from './cigarHistory';
-import { getTraitKey, indexPreferences, TRAITS, type Preference } from './preferences';
+import { createPreferenceFinder, TRAITS, type Preference } from './preferences';
 import { isScored } from './scores';
 
 /** The lowest average that is a reason to suggest a cigar. */
@@ -41,15 +42,14 @@ function listCandidates(
   cigars: readonly CatalogueCigar[],
 ): Candidate[] {
   const tastedCigars = indexLatestTastings(tastings, cigars);
-  const scored = tastings.filter(isScored);
-  const indexes = TRAITS.map((trait) => ({ trait, byKey: indexPreferences(scored, trait) }));
+  const findPreferences = createPreferenceFinder(tastings.filter(isScored));
 
   return cigars
     .filter((cigar) => !tastedCigars.has(cigar.id))
     .map((cigar) => ({
       cigar,
-      brandKey: getTraitKey(cigar, 'brand'),
-      preferences: compact(indexes.map(({ trait, byKey }) => byKey.get(getTraitKey(cigar, trait)))),
+      brandKey: createGroupKey(cigar.brand),
+      preferences: findPreferences(cigar),
     }));
 }
 

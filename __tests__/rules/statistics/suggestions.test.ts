@@ -75,6 +75,13 @@ describe('selection', () => {
     expect(listSuggestedIds([likedTasting], cigars)).toEqual(['toro']);
   });
 
+  test('does not take a brand for its namesake in another country', () => {
+    const tastings = [buildTasting({ brand: 'Partagás', country: 'CU', finalScore: 95 })];
+    const cigars = buildCigars(['namesake'], { brand: 'Partagás', country: 'DO' });
+
+    expect(listSuggestedIds(tastings, cigars)).toEqual([]);
+  });
+
   test('puts a disliked brand after an unknown one', () => {
     const tastings = [likedTasting, buildTasting({ brand: 'disliked', finalScore: 40 })];
     const cigars = buildCigars(['disliked', 'unknown'], DARK_NICARAGUAN);

@@ -41,7 +41,7 @@ export function CataloguePickerCard({ control, onPick }: CataloguePickerCardProp
         title={t('editor.pickFromCatalogue')}
         caption={
           cigar
-            ? joinCaption(formatCountry(cigar.country), cigar.vitola, formatSize(cigar))
+            ? joinCaption(formatCountry(cigar.country), formatSize(cigar))
             : t('lists.form.pickCaption')
         }
         trailing={<RowAccessory kind="chevron" />}

@@ -54,7 +54,7 @@ export function ListItemFormScreen({
           isQuantityFocused={isQuantityFocused}
         />
         {savedItem && (
-          <Group>
+          <Group label={t(`lists.${list}.title`)}>
             <MenuRow
               icon="delete"
               label={t(`lists.${list}.delete`)}

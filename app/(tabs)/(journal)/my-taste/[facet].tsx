@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useRoute } from 'expo-router/react-navigation';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
@@ -9,6 +9,7 @@ import { facetSchema } from '@/services/statistics/facets';
 const paramsSchema = z.object({ facet: facetSchema, value: z.string() });
 
 export default function MatchingTastingsRoute(): ReactElement {
-  const params = paramsSchema.safeParse(useLocalSearchParams()).data;
+  // `useLocalSearchParams` decodes a second time, which would alter a "%" in the user's text.
+  const params = paramsSchema.safeParse(useRoute().params).data;
   return params ? <MatchingTastingsScreen {...params} /> : <NotFoundScreen />;
 }

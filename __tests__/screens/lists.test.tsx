@@ -1,0 +1,231 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeServices } from '@/dev/fakes/fakeServices';
+
+import { buildListItem } from '../support/builders';
+import { chooseDate, pickCigar } from '../support/journalSteps';
+import { sortByRowIndex } from '../support/listOrder';
+import { advanceTime, pressButton, renderApp, restartApp, typeText } from '../support/renderApp';
+
+function renderHumidor(...rows) {
+  return renderApp({ url: '/humidor', isPremium: true, listItems: rows.map(buildListItem) });
+}
+
+function renderToTry(...rows) {
+  const listItems = rows.map((row) => buildListItem({ ...row, list: 'toTry' }));
+  return renderApp({ url: '/to-try', isPremium: true, listItems });
+}
+
+function getListedQuantities() {
+  return sortByRowIndex(screen.queryAllByRole('button', { name: /^Quantity/ })).map(
+    (button) => button.props.accessibilityLabel,
+  );
+}
+
+describe('adding', () => {
+  test('a catalogue cigar enters the humidor with its quantity, date, price and notes', async () => {
+    await renderHumidor();
+
+    await pressButton('Add a cigar');
+    await pickCigar('partagas serie d no 4', /Serie D No\. 4/);
+    await typeText('Quantity', '10');
+    await chooseDate(/Date added/, new Date(2025, 10, 2));
+    await typeText('Price paid, each', '19,50');
+    await typeText('Notes', 'Box 12');
+    await pressButton('Add to humidor');
+
+    expect(getListedQuantities()).toEqual(['Quantity 10, Serie D No. 4']);
+    expect(screen.getByText('Added 2 Nov 2025 · 14 months')).toBeVisible();
+    expect(screen.getByText('€19.50 each · Box 12')).toBeVisible();
+  });
+
+  test('a name is enough for To Try', async () => {
+    await renderToTry();
+
+    await pressButton('Add a cigar');
+    await typeText('Name', 'The lancero Luca had');
+    await pressButton('Add to To Try');
+
+    expect(screen.getByRole('button', { name: /The lancero Luca had/ })).toBeVisible();
+  });
+
+  test('Cigar detail adds to To Try in one press', async () => {
+    const services = await renderApp({ url: '/cigar/it-toscano-originale', isPremium: true });
+
+    await pressButton('Add to To Try');
+    await restartApp(services, '/to-try');
+
+    expect(screen.getByText('Originale')).toBeVisible();
+  });
+
+  test('Cigar detail opens the humidor form on its cigar', async () => {
+    await renderApp({ url: '/cigar/it-toscano-originale', isPremium: true });
+
+    await pressButton('Add to humidor');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Originale');
+    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('1');
+  });
+
+  test('a failed save is shown and keeps the input', async () => {
+    const { storage } = await renderApp({ url: '/list-item?list=humidor', isPremium: true });
+    await typeText('Name', 'Shorts');
+    storage.isFull = true;
+
+    await pressButton('Add to humidor');
+
+    expect(screen.getByText(/That couldn’t be saved/)).toBeVisible();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Shorts');
+  });
+
+  test('leaving a changed form asks first', async () => {
+    await renderToTry();
+    await pressButton('Add a cigar');
+    await typeText('Name', 'Shorts');
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeVisible();
+  });
+});
+
+describe('quantities', () => {
+  test('the stepper changes the total', async () => {
+    await renderHumidor({ label: 'Shorts', quantity: 3 }, { quantity: 10 });
+
+    await pressButton('One more, Shorts');
+
+    expect(screen.getByLabelText('14 cigars')).toBeVisible();
+  });
+
+  test('pressing the number lets it be typed', async () => {
+    await renderHumidor({ label: 'Shorts', quantity: 3 });
+
+    await pressButton('Quantity 3, Shorts');
+    await typeText('Quantity', '50');
+    await pressButton('Save');
+
+    expect(getListedQuantities()).toEqual(['Quantity 50, Shorts']);
+  });
+
+  test('at zero the row moves to the end, marked as none left', async () => {
+    await renderHumidor({ label: 'Lusitanias' }, { label: 'Shorts' });
+
+    await pressButton('One fewer, Lusitanias');
+
+    expect(getListedQuantities()).toEqual(['Quantity 1, Shorts', 'Quantity 0, Lusitanias']);
+    expect(screen.getByText('None left')).toBeVisible();
+  });
+
+  test('the total paid keeps currencies apart', async () => {
+    await renderHumidor(
+      { quantity: 3, priceCents: 2200 },
+      { priceCents: 1450, currency: 'GBP' },
+      {},
+    );
+
+    expect(screen.getByText('€66.00 + £14.50 paid for the 4 with a price')).toBeVisible();
+  });
+});
+
+describe('deleting', () => {
+  test('the button behind a swiped row deletes it', async () => {
+    await renderHumidor({});
+
+    fireEvent.press(screen.getByText('Delete', { includeHiddenElements: true }));
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Your humidor is empty' })).toBeVisible();
+  });
+
+  test('a screen reader has a delete action', async () => {
+    await renderToTry({ label: 'Shorts' });
+
+    fireEvent(screen.getByRole('button', { name: /Shorts/ }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'delete' },
+    });
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Nothing to try yet' })).toBeVisible();
+  });
+
+  test('Undo restores a row removed in its form', async () => {
+    await renderHumidor({ label: 'Shorts', quantity: 7 });
+    await pressButton(/Partagás/);
+    await pressButton('Remove from humidor');
+
+    await pressButton('Undo');
+
+    expect(getListedQuantities()).toEqual(['Quantity 7, Shorts']);
+  });
+});
+
+describe('Mark tasted', () => {
+  test('saving removes the To Try row', async () => {
+    await renderToTry({});
+
+    await pressButton('Mark tasted');
+    await pressButton('Save');
+    await pressButton('Done');
+
+    expect(screen.getByRole('heading', { name: 'Nothing to try yet' })).toBeVisible();
+  });
+
+  test('cancelling takes nothing', async () => {
+    await renderHumidor({ label: 'Shorts', quantity: 3 });
+
+    await pressButton('Mark tasted');
+    await pressButton('Close');
+
+    expect(getListedQuantities()).toEqual(['Quantity 3, Shorts']);
+  });
+
+  test('saving the same entry again takes no second cigar', async () => {
+    const services = await renderHumidor({ label: 'Shorts', quantity: 3 });
+    await pressButton('Mark tasted');
+    await pressButton('Save');
+    await restartApp(services, '/');
+
+    await pressButton(/Partagás/);
+    await pressButton('Edit details');
+    await pressButton('Save');
+
+    await restartApp(services, '/humidor');
+    expect(getListedQuantities()).toEqual(['Quantity 2, Shorts']);
+  });
+});
+
+test('search and sort apply together', async () => {
+  await renderHumidor(
+    { label: 'Shorts', addedOn: '2025-01-01' },
+    { label: 'Lusitanias' },
+    { label: 'Originale', brand: 'Toscano' },
+  );
+
+  await typeText('Search cigars and notes', 'partagas');
+  await pressButton('By name');
+
+  expect(getListedQuantities()).toEqual(['Quantity 1, Lusitanias', 'Quantity 1, Shorts']);
+});
+
+test('an unreadable row is reported, and the others are listed', async () => {
+  const services = createFakeServices();
+  services.storage.values.set('listItem:corrupt', '{');
+
+  await renderApp({ services, url: '/humidor', isPremium: true, listItems: [buildListItem()] });
+
+  expect(screen.getByText('1 cigar in your lists couldn’t be opened')).toBeVisible();
+  expect(getListedQuantities()).toEqual(['Quantity 1, Serie D No. 4']);
+});
+
+test('a lapse locks the humidor, and its rows return with Premium', async () => {
+  const services = await renderHumidor({ label: 'Shorts', quantity: 3 });
+
+  await services.billing.expirePremium();
+  await restartApp(services, '/humidor');
+
+  expect(getListedQuantities()).toEqual([]);
+  await services.billing.purchase('lifetime');
+  await restartApp(services, '/humidor');
+  expect(getListedQuantities()).toEqual(['Quantity 3, Shorts']);
+});
