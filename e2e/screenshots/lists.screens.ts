@@ -85,7 +85,7 @@ test('To Try, swiped and deleted', async ({ app, page }) => {
   const { y } = await page.getByText('Added today').boundingBox();
   await swipeLeft(page, y);
   await app.captureScreen('lists/swiped');
-  await page.mouse.click(340, y);
+  await page.getByText('Delete', { exact: true }).first().click();
   await page.getByRole('button', { name: 'Undo' }).waitFor();
   await app.captureScreen('lists/undo');
 });
