@@ -19,7 +19,11 @@ main {
   padding-inline: 0;
 }
 
-main > * {
+main {
+  padding-bottom: 0;
+}
+
+.page-header {
   margin-bottom: 12px;
 }
 

@@ -193,11 +193,21 @@
 }
 
 @media print {
-  .tasting {
-    display: grid;
-    grid-template-columns: 1fr 56mm;
-    align-items: start;
-    gap: 8mm;
+  /* Blocks, because a grid can be moved whole to the second page. */
+  .tasting,
+  .tasting-main {
+    position: relative;
+    display: block;
+  }
+
+  .tasting-main > * {
+    margin: 0 64mm 10px 0;
+  }
+
+  .tasting-side {
+    position: absolute;
+    inset: 0 0 auto auto;
+    width: 56mm;
   }
 
   .tasting-actions,
@@ -215,7 +225,7 @@
   }
 
   .phase-note {
-    padding-block: 8px;
+    padding-block: 5px;
   }
 
   .facts {
