@@ -23,6 +23,9 @@ function createPhoneProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/mockNativeModules.tsx'],
     moduleNameMapper: {
       ...moduleNameMapper,
+      // What Metro resolves. The precompiled build has no worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
       '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
     },
     transformIgnorePatterns,
