@@ -8,6 +8,7 @@ import { FilterChip } from '@/components/ui/FilterChip';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { CatalogueCigar } from '@/services/api/schema.gen';
 import type { CigarFilter } from '@/services/catalogue/cigars';
+import { formatCigarCount } from '@/services/catalogue/formatCigarCount';
 import { joinCaption } from '@/services/locale/formatter';
 import { sortByText } from '@/services/text/sortKey';
 
@@ -24,7 +25,8 @@ export function CigarFilterChips({
   matchCount,
   onChange,
 }: CigarFilterChipsProps): ReactElement {
-  const { t, formatCountry, formatNumber } = useFormatter();
+  const formatter = useFormatter();
+  const { t, formatCountry } = formatter;
 
   const countryOptions = useMemo(
     () =>
@@ -66,7 +68,7 @@ export function CigarFilterChips({
         onSelect={(brandId) => onChange({ ...filter, brandId })}
       />
       <AppText variant="caption" color="textSecondary" align="right" style={styles.matchCount}>
-        {t('cigar.count', { count: matchCount, formattedCount: formatNumber(matchCount) })}
+        {formatCigarCount(matchCount, formatter)}
       </AppText>
     </ChipRow>
   );

@@ -10,6 +10,7 @@ import { convertRingGaugeToMm } from '@/services/units/length';
 export interface DrawableCigar {
   brand: string;
   format: string;
+  vitola?: string | null;
   colour: Colour | null;
   ringGauge: number | null;
   lengthMm: number | null;
@@ -34,6 +35,12 @@ export const EMBLEM_CIGAR: DrawableCigar = {
 
 const TYPICAL_SIZE = { ringGauge: 50, lengthMm: 127 };
 const TYPICAL_TUSCAN_SIZE = { ringGauge: 38, lengthMm: 155 };
+const TYPICAL_AMMEZZATO_SIZE = { ringGauge: 38, lengthMm: 76 };
+
+function getTypicalSize({ format, vitola }: DrawableCigar): typeof TYPICAL_SIZE {
+  if (format !== 'tuscan') return TYPICAL_SIZE;
+  return vitola === 'Ammezzato' ? TYPICAL_AMMEZZATO_SIZE : TYPICAL_TUSCAN_SIZE;
+}
 
 function getBandColor(brand: string): string {
   const { bands, gold } = illustrationColors;
@@ -43,7 +50,7 @@ function getBandColor(brand: string): string {
 
 export function getCigarGeometry(cigar: DrawableCigar): CigarGeometry {
   const shape = isShape(cigar.format) ? cigar.format : 'parejo';
-  const typicalSize = shape === 'tuscan' ? TYPICAL_TUSCAN_SIZE : TYPICAL_SIZE;
+  const typicalSize = getTypicalSize(cigar);
   const typicalColour = shape === 'tuscan' ? 'maduro' : 'colorado';
   return {
     shape,

@@ -28,8 +28,9 @@ export function ScreenHeader({
 
   return (
     <View style={[styles.header, { height: top + sizes.header, paddingTop: top }]}>
-      {/* As wide as the trailing side, which centres the title. */}
-      <View style={[styles.side, { width: trailingWidth }]}>{leading}</View>
+      <View style={styles.side}>{leading}</View>
+      {/* Balances a wider trailing side, which centres the title as far as there is room. */}
+      <View style={[styles.spacer, { maxWidth: trailingWidth - sizes.touchTarget }]} />
       <AppText
         role="heading"
         aria-hidden={title === ''}
@@ -61,5 +62,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.headerBackground,
   },
   side: { minWidth: sizes.touchTarget, flexDirection: 'row' },
-  title: { flex: 1 },
+  spacer: { flexGrow: 100 },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));
