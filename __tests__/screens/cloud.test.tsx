@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
-import { AppState, type AppStateStatus } from 'react-native';
 
 import { ApiError } from '@/services/api/errors';
 
+import { setAppState } from '../support/appState';
 import { buildTasting } from '../support/builders';
 import { advanceTime, launchApp, pressButton, typeText } from '../support/renderApp';
 import {
@@ -189,14 +189,6 @@ describe('consent for another account', () => {
 });
 
 describe('automatic sync', () => {
-  beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
-
-  async function changeAppState(state: AppStateStatus) {
-    const { calls } = jest.mocked(AppState.addEventListener).mock;
-    act(() => calls.forEach(([, listener]) => listener(state)));
-    await advanceTime();
-  }
-
   async function typeOnSheet() {
     const { phone, id } = await createPhonesWithTasting();
     await launchApp(phone.services, `/sheet/${id}`);
@@ -217,7 +209,7 @@ describe('automatic sync', () => {
   test('sends a waiting edit when the app goes to the background', async () => {
     const phone = await typeOnSheet();
 
-    await changeAppState('background');
+    await setAppState('background');
 
     expect((await fetchServerArchive(phone)).tastings).toMatchObject([{ overall: 'Cedar.' }]);
   });
@@ -228,7 +220,7 @@ describe('automatic sync', () => {
     await addTasting(otherPhone, 'Shorts');
     await syncPhones(otherPhone);
 
-    await changeAppState('active');
+    await setAppState('active');
 
     expect(screen.getByRole('button', { name: /Shorts/ })).toBeVisible();
   });
