@@ -11,6 +11,11 @@ const PAID_ROUTES = [
   ['/lesson/classification', 'Classification'],
   ['/cigar/cu-partagas-serie-d-no-4', 'Serie D No. 4'],
   ['/editor', 'New tasting'],
+  ['/to-try', 'To Try'],
+  ['/humidor', 'My Humidor'],
+  ['/list-item', 'Add a cigar'],
+  ['/cloud', 'Cloud archive'],
+  ['/chat', 'Chat'],
 ];
 
 const fullFreeTier = { tastings: [buildTasting(), buildTasting(), buildTasting()] };

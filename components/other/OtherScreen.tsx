@@ -32,7 +32,7 @@ export function OtherScreen(): ReactElement {
   const settingsButton = (
     <IconButton
       icon="settings"
-      label={t('reference.titles.settings')}
+      label={t('settings.title')}
       onPress={() => router.navigate('/settings')}
     />
   );
@@ -53,18 +53,8 @@ export function OtherScreen(): ReactElement {
             href="/humidor"
             paywallReason="humidor"
           />
-          <LinkRow
-            icon="cloud"
-            label={t('reference.titles.cloud')}
-            href="/cloud"
-            paywallReason="cloud"
-          />
-          <LinkRow
-            icon="chat"
-            label={t('reference.titles.chat')}
-            href="/chat"
-            paywallReason="chat"
-          />
+          <LinkRow icon="cloud" label={t('cloud.title')} href="/cloud" paywallReason="cloud" />
+          <LinkRow icon="chat" label={t('chat.title')} href="/chat" paywallReason="chat" />
         </Group>
         <Group label={t('reference.groups.tuscan')}>
           {renderArticleRows('tuscan', 'book')}

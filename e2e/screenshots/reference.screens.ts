@@ -32,17 +32,25 @@ test('cigar list on the free tier', async ({ app, page }) => {
 
 test('brand and cigar detail', async ({ app }) => {
   const tasting = buildTasting({
-    catalogueCigarId: 'ni-my-father-le-bijou-1922-torpedo',
-    name: 'Le Bijou 1922 Torpedo',
-    brand: 'My Father',
+    catalogueCigarId: 'ni-cao-flathead-v660-carb',
+    name: 'Flathead V660 Carb',
+    brand: 'CAO',
     phases: buildPhases(9, 9, 8, 9, 9),
   });
-  await app.openApp('/brand/ni-my-father', { tastings: [tasting] });
+  await app.openApp('/brand/ni-cao', { tastings: [tasting] });
   await app.captureScreen('reference/brand');
-  await app.openApp('/cigar/ni-my-father-le-bijou-1922-torpedo');
+  await app.scrollToText('Flathead V450 Sparkplug');
+  await app.scrollToText('You: 88');
+  await app.captureScreen('reference/brand-latest-score');
+  await app.pressButton(/V660 Carb/);
   await app.captureScreen('reference/cigar');
-  await app.scrollToText('History and all its cigars');
+  await app.openApp('/cigar/ni-padron-2000');
+  await app.scrollToText('Price in Italy');
   await app.captureScreen('reference/cigar-locked-price');
+  await app.openApp('/cigar/it-ambasciator-italico-amanuense');
+  await app.captureScreen('reference/cigar-unknown-size');
+  await app.pressButton(/History and all its cigars/);
+  await app.captureScreen('reference/brand-unknown-size');
 });
 
 test('free material of the Other tab', async ({ app }) => {
@@ -80,4 +88,8 @@ test('paid material of the Other tab', async ({ app, page }) => {
     await page.getByRole('tab', { name: tab }).click();
     await app.captureScreen(`reference/classification-${tab.toLowerCase()}`);
   }
+  await page.getByRole('tab', { name: 'Vitolas' }).click();
+  await page.getByText('Toro', { exact: true }).hover();
+  await page.mouse.wheel(0, 3000);
+  await app.captureScreen('reference/classification-factory-names');
 });

@@ -32,7 +32,7 @@ function calculateRange(values: (number | null)[]): ValueRange | null {
   if (knownValues.length === 0) return null;
   return {
     min: Math.min(...knownValues),
-    median: median(knownValues),
+    median: Math.round(median(knownValues)),
     max: Math.max(...knownValues),
   };
 }

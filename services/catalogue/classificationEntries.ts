@@ -1,6 +1,6 @@
 import type { Catalogue } from '@/services/api/schema.gen';
 import { EMBLEM_CIGAR, type DrawableCigar } from '@/services/illustration/cigarGeometry';
-import type { Formatter } from '@/services/locale/formatter';
+import { joinCaption, type Formatter } from '@/services/locale/formatter';
 import { sortByText } from '@/services/text/sortKey';
 
 import { calculateSizeRanges, formatSizeRanges, listCommonVitolas } from './classification';
@@ -26,18 +26,19 @@ export function listVitolaEntries(
 ): ClassificationEntry[] {
   const { t, formatSize } = formatter;
 
-  const commonEntries = listCommonVitolas(cigars).map(({ name, cigarCount, format, sizes }) => ({
-    sectionLabel: t('reference.classification.commonSizes'),
-    title: name,
-    value: formatSizeRanges(sizes, formatter),
-    caption: formatCigarCount(cigarCount, formatter),
-    cigar: {
-      ...SAMPLE_CIGAR,
-      format,
-      ringGauge: sizes.ringGauge.median,
-      lengthMm: sizes.lengthMm.median,
-    },
-  }));
+  const commonEntries = listCommonVitolas(cigars).map(({ name, cigarCount, format, sizes }) => {
+    const typicalSize = { ringGauge: sizes.ringGauge.median, lengthMm: sizes.lengthMm.median };
+    return {
+      sectionLabel: t('reference.classification.commonSizes'),
+      title: name,
+      value: formatSizeRanges(sizes, formatter),
+      caption: joinCaption(
+        t('reference.classification.typicalSize', { size: formatSize(typicalSize) }),
+        formatCigarCount(cigarCount, formatter),
+      ),
+      cigar: { ...SAMPLE_CIGAR, ...typicalSize, format },
+    };
+  });
   const factoryEntries = sortByText(vitolas, (vitola) => vitola.factoryName).map((vitola) => ({
     sectionLabel: t('reference.classification.factoryNames'),
     title: vitola.factoryName,

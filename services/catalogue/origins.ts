@@ -3,7 +3,7 @@ import { compact, countBy, groupBy, orderBy } from 'es-toolkit';
 import type { Brand, Catalogue, CatalogueCigar } from '@/services/api/schema.gen';
 import { sortByText } from '@/services/text/sortKey';
 
-const MAX_MAIN_VITOLAS = 3;
+const MAX_MAIN_VITOLAS = 2;
 
 export interface BrandWithCigars extends Brand {
   cigars: CatalogueCigar[];

@@ -18,9 +18,9 @@ import { useOpenCigar } from '@/hooks/useOpenCigar';
 import { useIsPremium } from '@/hooks/usePremium';
 import type { Brand, CatalogueCigar } from '@/services/api/schema.gen';
 import { hasPremiumDetails } from '@/services/billing/premiumRules';
+import { formatCigarCount } from '@/services/catalogue/formatCigarCount';
 import { listBrandCigars } from '@/services/catalogue/origins';
 import { calculateFrameLengthMm } from '@/services/illustration/commonScale';
-import { formatCigarCount } from '@/services/catalogue/formatCigarCount';
 import { joinCaption } from '@/services/locale/formatter';
 
 export function BrandScreen({ brand }: { brand: Brand }): ReactElement {

@@ -28,6 +28,8 @@ interface MapData {
   markers: MapMarker[];
 }
 
+// The outlines are simplified from Natural Earth's 1:10m countries, which are in the public domain.
+// The markers' coordinates are model-labelled.
 const MAPS_BY_COUNTRY_CODE: Record<string, MapData> = countryMaps;
 
 function Marker({ name, x, y }: MapMarker): ReactElement {

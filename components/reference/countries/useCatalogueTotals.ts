@@ -12,8 +12,10 @@ export function useCatalogueTotals(countryCode: string | null): string {
     return items.filter(({ country }) => countryCode === null || country === countryCode).length;
   }
 
-  return joinCaption(
+  const totals = [
     formatter.t('reference.countries.brandCount', { count: countItems(brands) }),
     formatCigarCount(countItems(cigars), formatter),
-  );
+  ];
+  // A no-break space keeps each number on the line of its noun.
+  return joinCaption(...totals.map((total) => total.replaceAll(' ', '\u00a0')));
 }

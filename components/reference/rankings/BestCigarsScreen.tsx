@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 
-import { ArticleText } from '@/components/reference/article/ArticleText';
+import { Markdown } from '@/components/reference/article/Markdown';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScrollBody } from '@/components/ui/screen/ScrollBody';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -19,7 +19,7 @@ export function BestCigarsScreen({ introduction }: { introduction: Article }): R
   return (
     <Screen title={localizeText(introduction.title)}>
       <ScrollBody>
-        <ArticleText article={introduction} />
+        <Markdown source={localizeText(introduction.body)} />
         <SectionLabel>{t('reference.rankings.winners')}</SectionLabel>
         {winners.map((winner) => (
           <RankedCigarCard key={winner.publication} rankedCigar={winner} isHero />
