@@ -7,6 +7,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { ListBody } from '@/components/ui/screen/ListBody';
 import { Screen } from '@/components/ui/screen/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { UnreadableNotice } from '@/components/ui/UnreadableNotice';
 import { useLiveRecords } from '@/hooks/useRecords';
 import { useStores } from '@/hooks/useStores';
 import {
@@ -18,8 +19,8 @@ import {
 import type { ListName } from '@/services/lists/listItem';
 
 import { HumidorSummary } from './HumidorSummary';
+import { EmptyList, NoMatchingItems } from './ListEmptyStates';
 import { ListItemCard } from './ListItemCard';
-import { EmptyList, NoMatchingItems, UnreadableItemsNotice } from './ListStates';
 import { openListItemForm } from './openListItemForm';
 
 const INITIAL_SORT_ORDERS: Record<ListName, ListSortOrder> = { toTry: 'newest', humidor: 'oldest' };
@@ -65,7 +66,8 @@ export function ListScreen({ list }: { list: ListName }): ReactElement {
   );
   const header = (
     <>
-      <UnreadableItemsNotice />
+      {/* On both lists, because an unreadable row could belong to either. */}
+      <UnreadableNotice storeName="listItems" />
       {list === 'humidor' && hasItems && <HumidorSummary items={items} />}
     </>
   );

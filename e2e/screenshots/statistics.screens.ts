@@ -56,3 +56,14 @@ test('the same cigar over time', async ({ app }) => {
   await app.typeText('Search by name or brand', 'partagas serie d');
   await app.captureScreen('statistics/picker-latest-score');
 });
+
+test('Cigar detail with the user’s tastings', async ({ app }) => {
+  await app.openApp(`/cigar/${samples[0].catalogueCigarId}`, {
+    isPremium: true,
+    tastings: samples.slice(0, 7),
+  });
+  await app.pressButton('Add to To Try');
+  await app.captureScreen('lists/added-from-cigar');
+  await app.scrollToText('Your tastings');
+  await app.captureScreen('statistics/cigar-history');
+});
