@@ -76,8 +76,7 @@ export const ListItemCard = memo(function ListItemCard({ item }: { item: ListIte
   );
 
   return (
-    // The key keeps a recycled cell from showing another row as swiped open.
-    <SwipeToDelete key={item.id} onDelete={() => deleteItem(item)}>
+    <SwipeToDelete onDelete={() => deleteItem(item)}>
       <Card>
         <Touchable
           accessibilityHint={formatter.t('lists.form.editTitle')}
