@@ -11,7 +11,9 @@ import { LANDSCAPE_PHOTO, PORTRAIT_PHOTO, test } from './support/printedPdf';
 
 const [partagas, myFather, toscano] = createSampleTastings(3, FAKE_NOW);
 
-test('check 8: the printed archive lists both entries, then gives each a page', async ({ printPdf }) => {
+test('check 8: the printed archive lists both entries, then gives each a page', async ({
+  printPdf,
+}) => {
   const tastings = [{ ...partagas, photoUri: LANDSCAPE_PHOTO }, myFather];
 
   const { pageTexts } = await printPdf({ document: buildArchiveDocument(tastings) });
@@ -43,7 +45,9 @@ test('prints a photo and 3,000 characters of notes whole, on two pages', async (
 test('prints markup, ampersands, emoji and line breaks as typed', async ({ printPdf }) => {
   const expected = '<b>Cedar</b> & cocoa &amp; "salt" 🔥\n</article><script>alert(1)</script>';
 
-  const pdf = await printPdf({ document: createTastingDocument(buildTasting({ overall: expected })) });
+  const pdf = await printPdf({
+    document: createTastingDocument(buildTasting({ overall: expected })),
+  });
 
   expect(pdf.pageTexts[0]).toContain(expected);
 });

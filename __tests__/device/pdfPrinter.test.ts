@@ -44,5 +44,9 @@ test('reads the local copy of each font as base64', async () => {
   const localUri = writeCacheFile('font.ttf', 'ttf');
   jest.mocked(Asset.fromModule).mockReturnValue({ downloadAsync: async () => ({ localUri }) });
 
-  expect(await pdfPrinter.readFonts()).toEqual({ regular: 'dHRm', italic: 'dHRm', semiBold: 'dHRm' });
+  expect(await pdfPrinter.readFonts()).toEqual({
+    regular: 'dHRm',
+    italic: 'dHRm',
+    semiBold: 'dHRm',
+  });
 });

@@ -92,7 +92,9 @@ describe('the share sheet', () => {
 
     await sharing.shareImage('file:///a.jpg', 'Shorts');
 
-    expect(ExpoSharing.shareAsync).toHaveBeenCalledWith('file:///a.jpg', { mimeType: 'image/jpeg' });
+    expect(ExpoSharing.shareAsync).toHaveBeenCalledWith('file:///a.jpg', {
+      mimeType: 'image/jpeg',
+    });
   });
 
   test('gets the image and the message on iOS', async () => {

@@ -22,7 +22,8 @@ async function renderAppWithPhoto() {
 
 async function startSlowExport() {
   const services = await renderAppWithPhoto();
-  services.photos.readDownscaledBase64 = () => new Promise((resolve) => setTimeout(resolve, 1000, ''));
+  services.photos.readDownscaledBase64 = () =>
+    new Promise((resolve) => setTimeout(resolve, 1000, ''));
   await pressButton('Export PDF');
   return services;
 }
@@ -108,7 +109,10 @@ describe('Export PDF', () => {
 
 describe('sharing a tasting', () => {
   test('attaches its PDF to an e-mail', async () => {
-    const { sharing } = await renderApp({ tastings: [tasting, buildTasting()], url: `/tasting/${tasting.id}` });
+    const { sharing } = await renderApp({
+      tastings: [tasting, buildTasting()],
+      url: `/tasting/${tasting.id}`,
+    });
     sharing.mailApp = 'working';
 
     await pressButton('Share');
@@ -152,7 +156,11 @@ describe('sharing a tasting', () => {
   });
 
   test('keeps the card light in the dark theme', async () => {
-    await renderApp({ tastings: [tasting], settings: { appearance: 'dark' }, url: `/share/${tasting.id}` });
+    await renderApp({
+      tastings: [tasting],
+      settings: { appearance: 'dark' },
+      url: `/share/${tasting.id}`,
+    });
 
     expect(screen.getByText('Serie D No. 4')).toHaveStyle({ color: lightColors.text });
   });

@@ -36,7 +36,7 @@ function CardHeading({ tasting }: { tasting: Tasting }): ReactElement {
         <CardText variant="label" color="accentText" numberOfLines={2}>
           {joinCaption(tasting.brand, formatCountry(tasting.country))}
         </CardText>
-        <CardText variant={isNameLong ? 'cardTitle' : 'pageTitle'} numberOfLines={3}>
+        <CardText variant="pageTitle" numberOfLines={4} style={isNameLong && styles.longName}>
           {tasting.name}
         </CardText>
         <CardText variant="caption" color="textSecondary">
@@ -101,5 +101,6 @@ const styles = StyleSheet.create({
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
+  longName: { fontSize: 18, lineHeight: 21 },
   smallSerif: { fontSize: 15, lineHeight: 20 },
 });

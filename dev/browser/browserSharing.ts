@@ -1,8 +1,7 @@
-import { asyncNoop } from 'es-toolkit';
-import { captureRef } from 'react-native-view-shot';
-
 import type { PdfPrinter } from '@/services/device/pdfPrinter';
 import type { Sharing } from '@/services/device/sharing';
+import { asyncNoop } from 'es-toolkit';
+import { captureRef } from 'react-native-view-shot';
 
 const fileNamesByUri = new Map<string, string>();
 

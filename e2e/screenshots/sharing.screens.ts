@@ -5,14 +5,15 @@ import { createSampleTastings } from '@/dev/sampleTastings';
 import { createPhotoFields } from '@/services/tastings/tasting';
 
 import { test } from '../support/appPreview';
-import { drawSyntheticPhoto } from '../support/syntheticPhoto';
+import { renderSamplePhoto } from '../support/samplePhoto';
 
 const PHOTO_NAME = '00000000-0000-4000-8000-000000000001.jpg';
 const samples = createSampleTastings(12, new Date());
 const photographed = { ...samples[2], ...createPhotoFields(PHOTO_NAME) };
 
 /** Call before `openApp`: the app drops a reference to a photo that it does not find at launch. */
-async function storePhoto(page: Page, base64: string) {
+async function storeSamplePhoto(page: Page) {
+  const base64 = (await renderSamplePhoto(page)).toString('base64');
   await page.goto(`${process.env.PREVIEW_URL}/status`);
   await page.evaluate(
     async ([photoName, content]) => {
@@ -31,11 +32,15 @@ test('share card', async ({ app, page }) => {
       ...samples[1],
       brand: 'Manifatture Sigaro Toscano di Lucca e Cava de’ Tirreni, selezione della casa',
       name: 'Originale Selected, scatola del duecentesimo anniversario regalata da Gianfranco',
-      overall: 'Parte piano, con cuoio e pepe nero, poi si apre su cacao e frutta secca. '.repeat(5),
+      overall: 'Parte piano, con cuoio e pepe nero, poi si apre su cacao e frutta secca. '.repeat(
+        5,
+      ),
     },
   };
-  await storePhoto(page, await drawSyntheticPhoto(page, 1600, 1200, 0.8));
-  await app.openApp(`/tasting/${samples[0].id}`, { tastings: [samples[0], ...Object.values(cards)] });
+  await storeSamplePhoto(page);
+  await app.openApp(`/tasting/${samples[0].id}`, {
+    tastings: [samples[0], ...Object.values(cards)],
+  });
   await app.pressButton('Share');
   await app.captureScreen('sharing/menu');
   await app.pressButton(/Image/);
@@ -48,24 +53,22 @@ test('share card', async ({ app, page }) => {
 });
 
 test('PDF export', async ({ app, page }) => {
-  await storePhoto(page, btoa('not a JPEG'));
-  await app.openApp(`/share/pdf?tastingId=${samples[0].id}`, { tastings: samples.with(2, photographed) });
+  await storeSamplePhoto(page);
+  await app.openApp(`/share/pdf?tastingId=${samples[0].id}`, {
+    tastings: samples.with(2, photographed),
+  });
   await app.captureScreen('sharing/pdf-ready');
 
-  await app.pressButton('Back');
-  await app.pressButton('Export PDF');
-  await app.captureScreen('sharing/pdf-unreadable-photo');
-
-  await page.evaluate(() => {
-    URL.createObjectURL = () => {
-      throw new Error('no space left on device');
-    };
-  });
-  await app.pressButton('Try again');
-  await app.captureScreen('sharing/pdf-failed');
-
-  // An image that never loads holds the export at the tasting with the photo.
-  await page.evaluate(() => Object.defineProperty(Image.prototype, 'src', { set: () => undefined }) && null);
-  await app.pressButton('Try again');
-  await app.captureScreen('sharing/pdf-progress');
+  const stubsByState = {
+    'unreadable-photo': 'photos.readDownscaledBase64 = () => Promise.reject(new Error())',
+    printing: 'pdf.printToFile = () => new Promise(() => {})',
+    failed: 'pdf.printToFile = () => Promise.reject(new Error())',
+    progress: 'photos.readDownscaledBase64 = () => new Promise(() => {})',
+  };
+  for (const [state, stub] of Object.entries(stubsByState)) {
+    await page.evaluate(`devServices.${stub}; undefined`);
+    await app.pressButton('Back');
+    await app.pressButton('Export PDF');
+    await app.captureScreen(`sharing/pdf-${state}`);
+  }
 });

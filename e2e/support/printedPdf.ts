@@ -7,7 +7,7 @@ import { readPdfFonts } from '@/__tests__/support/pdfFonts';
 import { createFakeServices } from '@/dev/fakes/fakeServices';
 import { createPdf, type PdfJob } from '@/services/sharing/pdf/createPdf';
 
-import { drawSyntheticPhoto } from './syntheticPhoto';
+import { drawNoisePhoto } from './noisePhoto';
 
 export const LANDSCAPE_PHOTO = 'landscape.jpg';
 export const PORTRAIT_PHOTO = 'portrait.jpg';
@@ -37,8 +37,8 @@ export const test = baseTest.extend<{ printPdf: PrintPdf }>({
     const services = createFakeServices();
     services.photos.readDownscaledBase64 = (photoName, { maxWidth, maxHeight, quality }) =>
       photoName === PORTRAIT_PHOTO
-        ? drawSyntheticPhoto(page, maxHeight * 0.75, maxHeight, quality)
-        : drawSyntheticPhoto(page, maxWidth, maxWidth * 0.75, quality);
+        ? drawNoisePhoto(page, maxHeight * 0.75, maxHeight, quality)
+        : drawNoisePhoto(page, maxWidth, maxWidth * 0.75, quality);
     services.pdf = {
       readFonts: readPdfFonts,
       async printToFile(html, _, fileName) {

@@ -42,6 +42,19 @@ describe('500 entries with photos', () => {
   });
 });
 
+test('400 illustrations and 100 photos that fill the budget make less than 15 MB', async () => {
+  const services = createServicesWithPhotos(1.27);
+  services.pdf.readFonts = readPdfFonts;
+  const document = buildArchiveDocument([
+    ...buildDocumentWithPhotos(100).tastings,
+    ...createSampleTastings(400, FAKE_NOW),
+  ]);
+
+  const { uri } = await createPdf(services, buildPdfJob({ document }));
+
+  expect(Buffer.byteLength(services.sharing.files.get(uri))).toBeLessThan(15_000_000);
+});
+
 test('downscales one photo at a time', async () => {
   const services = createFakeServices();
   const events: string[] = [];

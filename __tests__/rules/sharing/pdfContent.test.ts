@@ -23,11 +23,18 @@ function getCoverText(...overrides: Partial<Tasting>[]) {
 
 describe('a tasting', () => {
   test('omits everything that is unknown', () => {
-    expect(getTastingText({})).toBe('Tercio · Tasting journal Partagás Serie D No. 4 6 January 2027');
+    expect(getTastingText({})).toBe(
+      'Tercio · Tasting journal Partagás Serie D No. 4 6 January 2027',
+    );
   });
 
   test('lists the technical data', () => {
-    const actual = getTastingText({ vitola: 'Robusto', ringGauge: 50, lengthMm: 124, priceCents: 2250 });
+    const actual = getTastingText({
+      vitola: 'Robusto',
+      ringGauge: 50,
+      lengthMm: 124,
+      priceCents: 2250,
+    });
 
     expect(actual).toContain('Vitola Robusto Size 50 × 124 mm Price €22.50');
   });
@@ -61,7 +68,11 @@ describe('the cover', () => {
   });
 
   test('spans the earliest to the latest date, whatever the order', () => {
-    const actual = getCoverText({ tastedOn: '2026-05-01' }, { tastedOn: '2027-01-06' }, { tastedOn: '2026-03-29' });
+    const actual = getCoverText(
+      { tastedOn: '2026-05-01' },
+      { tastedOn: '2027-01-06' },
+      { tastedOn: '2026-03-29' },
+    );
 
     expect(actual).toContain('29 March 2026 – 6 January 2027');
   });

@@ -21,5 +21,7 @@ test.each([
 
   await mailPdf(services, draft);
 
-  expect(services.sharing.shares).toEqual([{ uri: 'file:///notes.pdf', mimeType: 'application/pdf' }]);
+  expect(services.sharing.shares).toEqual([
+    { uri: 'file:///notes.pdf', mimeType: 'application/pdf' },
+  ]);
 });

@@ -6,7 +6,11 @@ import { buildTasting } from '../../support/builders';
 describe('createExcerpt', () => {
   test.each([
     ['joins the lines of a short description', ' Cedar.\n\nThen cocoa. ', 'Cedar. Then cocoa.'],
-    ['cuts a long description after a word', 'leather, '.repeat(20), `${'leather, '.repeat(13)}leather…`],
+    [
+      'cuts a long description after a word',
+      'leather, '.repeat(20),
+      `${'leather, '.repeat(13)}leather…`,
+    ],
     ['cuts text without spaces between code points', '🔥'.repeat(200), `${'🔥'.repeat(130)}…`],
     ['is empty without any text', ' \n', ''],
   ])('%s', (_, overall, expected) => {

@@ -48,10 +48,6 @@ export function PdfReady({ document, file, onRetry }: PdfReadyProps): ReactEleme
   return (
     <>
       <PreviewBody>
-        <PdfSummary
-          title={t('sharing.pdf.ready')}
-          caption={joinCaption(title, isArchive && formatTastingCount(count, formatter))}
-        />
         {!hasAllPhotos && (
           <Notice
             icon="warning"
@@ -60,6 +56,10 @@ export function PdfReady({ document, file, onRetry }: PdfReadyProps): ReactEleme
             action={{ label: t('common.tryAgain'), onPress: onRetry }}
           />
         )}
+        <PdfSummary
+          title={t('sharing.pdf.ready')}
+          caption={joinCaption(title, isArchive && formatTastingCount(count, formatter))}
+        />
       </PreviewBody>
       <ScreenFooter>
         <Button

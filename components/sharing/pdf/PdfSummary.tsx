@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     width: 148,
     height: 210,
     gap: spacing.md,
-    marginBottom: spacing.lg,
+    marginVertical: spacing.lg,
     padding: spacing.md,
     paddingBottom: spacing.lg,
     backgroundColor: lightColors.onPrimary,

@@ -1,26 +1,21 @@
 import type { Page } from '@playwright/test';
 
-import { EMBLEM_CIGAR } from '@/services/illustration/cigarGeometry';
-import { createCigarSvg } from '@/services/illustration/cigarSvg';
-
 // Every photo differs, because a PDF stores identical images only once.
 let nextSeed = 1;
 
-// A cigar on wood grain. The noise makes it compress about as poorly as a photograph.
-function createSceneSvg(width: number, height: number) {
-  const cigar = createCigarSvg(EMBLEM_CIGAR, 'photo', {}).markup;
+// Wood grain, which compresses as poorly as a detailed photograph.
+function createNoiseSvg(width: number, height: number) {
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
     <filter id="wood">
       <feTurbulence type="fractalNoise" baseFrequency="0.012 0.09" numOctaves="5" seed="${nextSeed++}" />
       <feColorMatrix values=".9 0 0 0 -.22  .55 0 0 0 -.14  .3 0 0 0 -.08  0 0 0 0 1" />
     </filter>
     <rect width="100%" height="100%" filter="url(#wood)" />
-    <g transform="rotate(-18 ${width / 2} ${height / 2})"><svg x="10%" width="80%">${cigar}</svg></g>
   </svg>`;
 }
 
 /** Returns base64 JPEG data. `quality` is from 0 to 1. */
-export function drawSyntheticPhoto(page: Page, width: number, height: number, quality: number) {
+export function drawNoisePhoto(page: Page, width: number, height: number, quality: number) {
   return page.evaluate(
     async ({ svg, quality }) => {
       const image = new Image();
@@ -32,6 +27,6 @@ export function drawSyntheticPhoto(page: Page, width: number, height: number, qu
       canvas.getContext('2d')?.drawImage(image, 0, 0);
       return canvas.toDataURL('image/jpeg', quality).replace('data:image/jpeg;base64,', '');
     },
-    { svg: createSceneSvg(width, height), quality },
+    { svg: createNoiseSvg(width, height), quality },
   );
 }
