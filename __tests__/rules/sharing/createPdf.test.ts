@@ -72,8 +72,8 @@ test('downscales one photo at a time', async () => {
 
 test.each([
   [1, 1200],
-  [100, 750],
-  [500, 335],
+  [100, 707],
+  [500, 316],
 ])('downscales each of %d photos to %d px', async (photoCount, expected) => {
   const services = createServicesWithPhotos(1);
 

@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit';
 import type { PhotoStorage } from '@/services/device/photoStorage';
 
 // The base64 of all photos. With fonts and text, 500 tastings then stay under 15 MB of HTML.
-const TOTAL_BUDGET_BYTES = 9_000_000;
+const TOTAL_BUDGET_BYTES = 8_000_000;
 // An estimate of base64 bytes for each pixel of the square that bounds a photo.
 const BYTES_PER_PIXEL = 0.16;
 const JPEG_QUALITY = 0.6;
