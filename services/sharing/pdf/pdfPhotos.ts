@@ -10,7 +10,8 @@ const JPEG_QUALITY = 0.6;
 // The longer side in pixels. The maximum prints at about 300 dpi.
 const MIN_SIDE = 120;
 const MAX_SIDE = 1200;
-const RETRY_SCALE = 0.8;
+// A smaller JPEG takes more bytes for each pixel, so a retry aims below the budget.
+const RETRY_MARGIN = 0.93;
 
 /** Returns base64 JPEG data that fits an equal share of the budget, unless `MIN_SIDE` is reached. */
 export async function readPhotoWithinBudget(
@@ -24,8 +25,8 @@ export async function readPhotoWithinBudget(
     const side = Math.round(clamp(requestedSide, MIN_SIDE, MAX_SIDE));
     const options = { maxWidth: side, maxHeight: side, quality: JPEG_QUALITY };
     const base64 = await photos.readDownscaledBase64(photoName, options);
-    const isAcceptable = base64.length <= budgetBytes || side === MIN_SIDE;
-    return isAcceptable ? base64 : readAtSize(side * RETRY_SCALE);
+    if (base64.length <= budgetBytes || side === MIN_SIDE) return base64;
+    return readAtSize(side * Math.sqrt(budgetBytes / base64.length) * RETRY_MARGIN);
   }
 
   return readAtSize(Math.sqrt(budgetBytes / BYTES_PER_PIXEL));
