@@ -164,3 +164,18 @@ test('a wrong password deletes nothing', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('That isn’t this account’s password.');
   expect(server.accountsByEmail.size).toBe(1);
 });
+
+test('deleting with an expired session asks to sign in first', async () => {
+  const { server } = await renderApp({ url: '/settings', account: ACCOUNT });
+  server.accountsByToken.clear();
+
+  await submitDeletion(ACCOUNT.password);
+
+  expect(screen.getByRole('heading', { name: 'Sign in first' })).toBeVisible();
+});
+
+test('a link to account deletion opens the journal when nobody is signed in', async () => {
+  await renderApp({ url: '/delete-account' });
+
+  expect(await screen.findByRole('heading', { name: 'My Cigars' })).toBeVisible();
+});

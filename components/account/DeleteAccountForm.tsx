@@ -18,12 +18,7 @@ import { ForgotPasswordButton } from './ForgotPasswordButton';
 import { FormIntroduction } from './FormIntroduction';
 import { useAccountSubmit } from './useAccountSubmit';
 
-interface DeleteAccountFormProps {
-  user: User;
-  onDeleted: () => void;
-}
-
-export function DeleteAccountForm({ user, onDeleted }: DeleteAccountFormProps): ReactElement {
+export function DeleteAccountForm({ user }: { user: User }): ReactElement {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
   const { session, chatPreferences, snackbar } = useStores();
@@ -36,7 +31,6 @@ export function DeleteAccountForm({ user, onDeleted }: DeleteAccountFormProps): 
   async function deleteAccount({ password }: { password: string }): Promise<void> {
     await session.deleteAccount(password);
     snackbar.showMessage({ text: t('account.delete.done') });
-    onDeleted();
     await chatPreferences.removeAccount(user.id).catch(crashReporter.reportError);
   }
 

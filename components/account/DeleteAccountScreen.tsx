@@ -1,27 +1,28 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { goBack } from '@/components/ui/navigation/goBack';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScrollBody } from '@/components/ui/screen/ScrollBody';
-import { useSession } from '@/hooks/useSession';
+import { useStores } from '@/hooks/useStores';
 
 import { DeleteAccountForm } from './DeleteAccountForm';
 import { SignInPrompt } from './SignInPrompt';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const session = useSession();
-  const [isDeleted, setIsDeleted] = useState(false);
+  const { session, hasExpired } = useStore(useStores().session);
+  const hasNoAccount = !session && !hasExpired;
 
   useEffect(() => {
-    if (isDeleted) goBack();
-  }, [isDeleted]);
+    if (hasNoAccount) goBack();
+  }, [hasNoAccount]);
 
   return (
     <Screen title={t('account.delete.action')}>
-      {session && <DeleteAccountForm user={session.user} onDeleted={() => setIsDeleted(true)} />}
-      {!session && !isDeleted && (
+      {session && <DeleteAccountForm user={session.user} />}
+      {hasExpired && (
         <ScrollBody>
           <SignInPrompt
             icon="account"

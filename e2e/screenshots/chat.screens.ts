@@ -119,10 +119,11 @@ test('waiting for the rate limit, and older messages that fail to load', async (
   await openChat(app);
   await page.getByText('Message 99').waitFor();
   await scrollUpTo(page, 'Couldn’t load more');
+  await app.scrollToText('Couldn’t load more');
   await app.captureScreen('chat/history-failed');
   await sendMessage(app, 'Aged rum, no ice.');
   await app.pressButton('Accept and send');
-  await expect(page.getByText('Sending…')).toBeInViewport();
+  await expect(page.getByText('sending…')).toBeInViewport();
   await app.captureScreen('chat/sending');
 });
 
