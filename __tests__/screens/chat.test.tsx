@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { router } from 'expo-router';
-import { AppState, ScrollView } from 'react-native';
+import { AppState, FlatList } from 'react-native';
 
 import { createFakeServices } from '@/dev/fakes/fakeServices';
 import { ApiError } from '@/services/api/errors';
@@ -32,8 +32,12 @@ async function setAppState(state: 'active' | 'background') {
   await act(async () => calls.forEach(([, listener]) => listener(state)));
 }
 
+function getMessageList() {
+  return screen.UNSAFE_getAllByType(FlatList).at(-1);
+}
+
 async function scrollListTo(offset: number) {
-  fireEvent.scroll(screen.UNSAFE_getAllByType(ScrollView).at(-1), {
+  fireEvent.scroll(getMessageList(), {
     nativeEvent: {
       contentOffset: { x: 0, y: offset },
       contentSize: { width: 400, height: 10_000 },
@@ -180,12 +184,13 @@ test('a reader who has scrolled up is offered the new messages', async () => {
   expect(screen.getByRole('button', { name: '2 new messages' })).toBeVisible();
 });
 
-test('scrolling to the top requests the preceding page', async () => {
+test('reaching the oldest message requests the preceding page', async () => {
   const { server } = await renderChat(...range(130).map(String));
   const expected = { before: server.chat.getPage({}).messages[0].id };
   const getPage = jest.spyOn(server.chat, 'getPage');
 
-  await scrollListTo(0);
+  fireEvent(getMessageList(), 'endReached');
+  await advanceTime();
 
   expect(getPage).toHaveBeenCalledWith(expected);
 });

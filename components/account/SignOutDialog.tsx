@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
+import { usePendingCount } from '@/components/cloud/usePendingCount';
 import { AppText } from '@/components/ui/AppText';
 import { Dialog } from '@/components/ui/overlay/Dialog';
 import type { OverlayProps } from '@/components/ui/overlay/Overlay';
@@ -9,10 +9,8 @@ import { useStores } from '@/hooks/useStores';
 
 export function SignOutDialog(overlayProps: OverlayProps): ReactElement {
   const { t } = useTranslation();
-  const { session, tastings, listItems } = useStores();
-  const pendingCount =
-    useStore(tastings, (state) => state.pendingCount) +
-    useStore(listItems, (state) => state.pendingCount);
+  const { session } = useStores();
+  const pendingCount = usePendingCount();
 
   return (
     <Dialog

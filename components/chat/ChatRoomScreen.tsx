@@ -1,7 +1,6 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type FlatList } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,9 +9,10 @@ import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import type { ChatRow } from '@/services/chat/chatRows';
 import type { Session } from '@/stores/sessionStore';
 
+import { ChatBody } from './ChatBody';
 import { Composer } from './Composer';
 import { MessageList } from './MessageList';
-import { RoomNotice } from './RoomStatus';
+import { RoomNotice, RoomPlaceholder } from './RoomStatus';
 import { RulesSheet } from './RulesSheet';
 import { useChatRoom, useChatRows } from './useChatRoom';
 
@@ -22,7 +22,7 @@ export function ChatRoomScreen({ session }: { session: Session }): ReactElement 
   const room = useChatRoom(session);
   const rows = useChatRows(room);
   const hasAcceptedRules = useStore(room.account, (state) => state.hasAcceptedRules);
-  const listRef = useRef<FlashListRef<ChatRow>>(null);
+  const listRef = useRef<FlatList<ChatRow>>(null);
   const [rulesSheet, setRulesSheet] = useState({ isVisible: false, needsAcceptance: false });
 
   function showRules({ needsAcceptance }: { needsAcceptance: boolean }): void {
@@ -30,8 +30,12 @@ export function ChatRoomScreen({ session }: { session: Session }): ReactElement 
     setRulesSheet({ isVisible: true, needsAcceptance });
   }
 
+  function scrollToLatest(): void {
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }
+
   function sendDraft(): void {
-    room.composer.sendDraft().then(() => listRef.current?.scrollToEnd(), handleSaveError);
+    room.composer.sendDraft().then(scrollToLatest, handleSaveError);
   }
 
   function acceptRulesAndSend(): void {
@@ -48,12 +52,20 @@ export function ChatRoomScreen({ session }: { session: Session }): ReactElement 
 
   return (
     <Screen title={t('chat.title')} trailing={rulesButton}>
-      {rows.length > 0 && <RoomNotice room={room} />}
-      <MessageList listRef={listRef} room={room} rows={rows} />
-      <Composer
-        composer={room.composer}
-        onSend={hasAcceptedRules ? sendDraft : () => showRules({ needsAcceptance: true })}
-      />
+      <ChatBody>
+        {rows.length === 0 ? (
+          <RoomPlaceholder feed={room.feed} />
+        ) : (
+          <>
+            <RoomNotice room={room} />
+            <MessageList listRef={listRef} room={room} rows={rows} onShowLatest={scrollToLatest} />
+          </>
+        )}
+        <Composer
+          composer={room.composer}
+          onSend={hasAcceptedRules ? sendDraft : () => showRules({ needsAcceptance: true })}
+        />
+      </ChatBody>
       <RulesSheet
         isVisible={rulesSheet.isVisible}
         onAccept={rulesSheet.needsAcceptance ? acceptRulesAndSend : undefined}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
@@ -14,8 +13,6 @@ import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { canSendDraft, countRemainingCharacters } from '@/services/chat/messageText';
 import type { ChatComposerStore } from '@/stores/chatComposerStore';
-
-import { useKeyboardOffset } from './useKeyboardOffset';
 
 const COUNTER_THRESHOLD = 50;
 // Far above a message's limit, so that a long paste can be shortened. It bounds the stored draft.
@@ -30,43 +27,40 @@ interface ComposerProps {
 export function Composer({ composer, onSend }: ComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const keyboardOffset = useKeyboardOffset();
   const handleSaveError = useSaveErrorHandler();
   const draft = useStore(composer, (state) => state.draft);
   const remainingCount = countRemainingCharacters(draft);
   const isTooLong = remainingCount < 0;
 
   return (
-    <KeyboardStickyView offset={{ opened: keyboardOffset }}>
-      <ScreenFooter>
-        {remainingCount <= COUNTER_THRESHOLD && (
-          <AppText variant="caption" color={isTooLong ? 'danger' : 'textSecondary'} align="right">
-            {t(isTooLong ? 'chat.composer.tooLong' : 'chat.composer.remaining', {
-              count: Math.abs(remainingCount),
-            })}
-          </AppText>
-        )}
-        <View style={styles.row}>
-          <AppTextInput
-            aria-label={t('chat.composer.label')}
-            placeholder={t('chat.composer.label')}
-            multiline
-            maxLength={MAX_DRAFT_LENGTH}
-            value={draft}
-            onChangeText={(text) => composer.setDraft(text).catch(handleSaveError)}
-            style={styles.input}
-          />
-          <Touchable
-            aria-label={t('chat.composer.send')}
-            disabled={!canSendDraft(draft)}
-            onPress={() => onSend()}
-            style={styles.sendButton}
-          >
-            <Icon name="arrowUp" color="onPrimary" />
-          </Touchable>
-        </View>
-      </ScreenFooter>
-    </KeyboardStickyView>
+    <ScreenFooter>
+      {remainingCount <= COUNTER_THRESHOLD && (
+        <AppText variant="caption" color={isTooLong ? 'danger' : 'textSecondary'} align="right">
+          {t(isTooLong ? 'chat.composer.tooLong' : 'chat.composer.remaining', {
+            count: Math.abs(remainingCount),
+          })}
+        </AppText>
+      )}
+      <View style={styles.row}>
+        <AppTextInput
+          aria-label={t('chat.composer.label')}
+          placeholder={t('chat.composer.label')}
+          multiline
+          maxLength={MAX_DRAFT_LENGTH}
+          value={draft}
+          onChangeText={(text) => composer.setDraft(text).catch(handleSaveError)}
+          style={styles.input}
+        />
+        <Touchable
+          aria-label={t('chat.composer.send')}
+          disabled={!canSendDraft(draft)}
+          onPress={() => onSend()}
+          style={styles.sendButton}
+        >
+          <Icon name="arrowUp" color="onPrimary" />
+        </Touchable>
+      </View>
+    </ScreenFooter>
   );
 }
 

@@ -1,13 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type RefObject } from 'react';
-import {
-  Keyboard,
-  StyleSheet,
-  View,
-  type NativeScrollEvent,
-  type ScrollViewProps,
-} from 'react-native';
-import { KeyboardChatScrollView } from 'react-native-keyboard-controller';
+import { useMemo, useState, type ReactElement, type Ref } from 'react';
+import { FlatList, Keyboard, StyleSheet, View, type NativeScrollEvent } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import { countUnreadRows, type ChatRow } from '@/services/chat/chatRows';
@@ -17,47 +9,37 @@ import { HistoryStatus } from './HistoryStatus';
 import { LatestMessagesButton } from './LatestMessagesButton';
 import { MessageMenu } from './MessageMenu';
 import { MessageRow } from './MessageRow';
-import { RoomPlaceholder } from './RoomStatus';
-import { useKeyboardOffset } from './useKeyboardOffset';
 
-/** The list follows new messages while its end is within this fraction of its height. */
-const END_THRESHOLD = 0.1;
-
-const SCROLL_ANCHORING = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: END_THRESHOLD,
-};
+/** In points from the latest message. Within it the list follows new messages. */
+const AUTOSCROLL_THRESHOLD = 60;
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD };
+// In list heights. Each new message renders the mounted rows again, so the default of 21 is costly.
+const WINDOW_SIZE = 7;
 
 interface MessageListProps {
-  listRef: RefObject<FlashListRef<ChatRow> | null>;
+  listRef: Ref<FlatList<ChatRow>>;
   room: ChatRoom;
   rows: ChatRow[];
+  onShowLatest: () => void;
 }
 
-function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
-  const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-  return distanceToEnd <= layoutMeasurement.height * END_THRESHOLD;
-}
-
-function MessageScrollView(props: ScrollViewProps): ReactElement {
-  const keyboardOffset = useKeyboardOffset();
-  return <KeyboardChatScrollView {...props} offset={keyboardOffset} />;
-}
-
-/** Stays mounted without rows: `KeyboardChatScrollView` ignores a keyboard that opened before it. */
-export function MessageList({ listRef, room, rows }: MessageListProps): ReactElement {
+/** The list is inverted: the latest message is at offset 0, and older pages load at its end. */
+export function MessageList({ listRef, room, rows, onShowLatest }: MessageListProps): ReactElement {
+  const rowsLatestFirst = useMemo(() => [...rows].reverse(), [rows]);
   const [menu, setMenu] = useState<{ row: ChatRow; isVisible: boolean } | null>(null);
-  // The rows as they were when the reader scrolled up. Null while the reader is at the end.
+  // The rows as they were when the reader scrolled up. Null while the list follows new messages.
   const [readRows, setReadRows] = useState<ChatRow[] | null>(null);
-  const isAtEnd = readRows === null;
+  const [isFarFromLatest, setIsFarFromLatest] = useState(false);
+  const unreadCount = readRows ? countUnreadRows(rows, readRows) : 0;
 
-  function trackScroll(event: NativeScrollEvent): void {
-    setReadRows(isNearEnd(event) ? null : (readRows ?? rows));
+  function trackScroll({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
+    setReadRows(contentOffset.y <= AUTOSCROLL_THRESHOLD ? null : (readRows ?? rows));
+    setIsFarFromLatest(contentOffset.y > layoutMeasurement.height);
   }
 
-  // The list shrinks when the composer grows or a notice appears.
-  function keepEndVisible(): void {
-    if (isAtEnd) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  // A failure waits for Retry: it can resize the footer, which fires `onEndReached` again.
+  function loadAvailableHistory(): void {
+    if (room.feed.getState().history === 'available') void room.feed.loadOlderMessages();
   }
 
   function openMenu(row: ChatRow): void {
@@ -66,29 +48,24 @@ export function MessageList({ listRef, room, rows }: MessageListProps): ReactEle
   }
 
   return (
-    <View style={styles.container} onLayout={keepEndVisible}>
-      <FlashList
+    <View style={styles.container}>
+      <FlatList
         ref={listRef}
-        data={rows}
+        inverted
+        data={rowsLatestFirst}
         keyExtractor={(row) => row.id}
         renderItem={({ item }) => <MessageRow row={item} room={room} onOpenMenu={openMenu} />}
-        renderScrollComponent={MessageScrollView}
-        ListHeaderComponent={<HistoryStatus feed={room.feed} />}
-        ListEmptyComponent={<RoomPlaceholder feed={room.feed} />}
+        ListFooterComponent={<HistoryStatus feed={room.feed} />}
+        windowSize={WINDOW_SIZE}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onStartReached={room.feed.loadOlderMessages}
-        onStartReachedThreshold={1}
+        onEndReached={loadAvailableHistory}
         onScroll={(event) => trackScroll(event.nativeEvent)}
-        // Distances to the end exclude the keyboard's inset, so scrolling up closes the keyboard.
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      {!isAtEnd && (
-        <LatestMessagesButton
-          unreadCount={countUnreadRows(rows, readRows)}
-          onPress={() => listRef.current?.scrollToEnd()}
-        />
+      {(unreadCount > 0 || isFarFromLatest) && (
+        <LatestMessagesButton unreadCount={unreadCount} onPress={onShowLatest} />
       )}
       {menu && (
         <MessageMenu {...menu} room={room} onClose={() => setMenu({ ...menu, isVisible: false })} />

@@ -18,10 +18,6 @@ interface MessageRowProps {
   onOpenMenu: (row: ChatRow) => void;
 }
 
-/**
- * Includes the day separator. FlashList anchors its scroll position to the first visible row, and
- * a separator in a row of its own would stay on top when older messages of its day load.
- */
 export function MessageRow({ row, room, onOpenMenu }: MessageRowProps): ReactElement {
   const formatter = useFormatter();
   const { t } = formatter;

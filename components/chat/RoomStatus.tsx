@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,14 +14,14 @@ import type { ChatRoom } from '@/stores/chatRoom';
 
 const FAILURE_ICONS = { offline: 'offline', serverError: 'warning' } as const;
 
-/** Fills the list while there is no message to show. */
+/** Replaces the list while there is no message to show. */
 export function RoomPlaceholder({ feed }: { feed: ChatFeedStore }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const connection = useStore(feed, (state) => state.connection);
 
   return (
-    <View style={styles.placeholder}>
+    <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.placeholder}>
       {connection === 'connecting' && <LoadingState label={t('chat.loading')} />}
       {connection === 'online' && (
         <EmptyState icon="chat" title={t('chat.empty.title')} message={t('chat.empty.message')} />
@@ -34,7 +34,7 @@ export function RoomPlaceholder({ feed }: { feed: ChatFeedStore }): ReactElement
           action={{ label: t('common.tryAgain'), onPress: feed.pollNow }}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }
 
@@ -75,6 +75,6 @@ export function RoomNotice({ room }: { room: ChatRoom }): ReactElement | null {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  placeholder: { paddingTop: spacing.xxl },
+  placeholder: { paddingHorizontal: spacing.lg, paddingTop: spacing.xxl },
   notice: { paddingHorizontal: spacing.xs, backgroundColor: colors.surface },
 }));

@@ -3,7 +3,7 @@ const MAX_BACKOFF_MS = 30_000;
 
 export type PollOutcome = 'upToDate' | 'hasMore' | 'failed';
 
-export interface Poller {
+interface Poller {
   /** Polls at once, then at intervals. */
   startPolling: () => void;
   stopPolling: () => void;
