@@ -17,6 +17,13 @@ jest.mock('expo-localization', () => {
   return { useLocales: jest.fn(() => locales) };
 });
 
+// The preset's native module lacks Android's `performHapticsAsync`.
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn().mockResolvedValue(undefined),
+  selectionAsync: jest.fn().mockResolvedValue(undefined),
+}));
+
 // The real component loads its font asynchronously, outside `act`.
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'MaterialIcon');
 
