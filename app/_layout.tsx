@@ -20,6 +20,8 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="editor" options={modalOptions} />
           <Stack.Screen name="paywall" options={modalOptions} />
+          {/* From iOS 26, a rightward drag anywhere goes back by default, on a slider too. */}
+          <Stack.Screen name="sheet/[id]" options={{ fullScreenGestureEnabled: false }} />
         </Stack>
       </AgeGate>
       <Snackbar />

@@ -19,9 +19,10 @@ export async function chooseDate(label: RegExp, date: Date) {
   if (process.env.EXPO_OS === 'ios') await pressButton('Done');
 }
 
-export async function moveSlider(phaseName: string, value: number) {
-  const slider = screen.getByRole('slider', { name: `${phaseName} score` });
-  fireEvent(within(slider).UNSAFE_getByProps({ tapToSeek: true }), 'valueChange', value);
+export async function moveSlider(phaseName: string, score: number | null) {
+  const position = score === null ? 0 : score + 1;
+  const slider = screen.getByRole('adjustable', { name: `${phaseName} score` });
+  fireEvent(within(slider).UNSAFE_getByProps({ tapToSeek: true }), 'valueChange', position);
   await advanceTime();
 }
 

@@ -11,48 +11,55 @@ import { MAX_PHASE_SCORE } from '@/services/tastings/phases';
 
 const THUMB_SIZE = 24;
 
+// A slider reports no change at its resting position, so "not scored" has a step before score 0.
+const UNSCORED_POSITION = 0;
+const MAX_POSITION = MAX_PHASE_SCORE + 1;
+
 interface ScoreSliderProps {
   label: string;
   score: number | null;
-  onChangeScore: (score: number) => void;
+  onChangeScore: (score: number | null) => void;
 }
 
 export function ScoreSlider({ label, score, onChangeScore }: ScoreSliderProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { playSelection } = useHaptics();
-  const position = score ?? 0;
+  const position = score === null ? UNSCORED_POSITION : score + 1;
 
-  function handleValueChange(value: number): void {
-    // A scroll that starts on the thumb reports its resting position, which must not score a 0.
-    if (value === position) return;
+  function changePosition(newPosition: number): void {
+    if (newPosition === position) return;
     playSelection();
-    onChangeScore(value);
+    onChangeScore(newPosition === UNSCORED_POSITION ? null : newPosition - 1);
   }
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    onChangeScore(clamp(position + step, 0, MAX_PHASE_SCORE));
+    changePosition(clamp(position + step, UNSCORED_POSITION, MAX_POSITION));
   }
 
   // The wrapper is the accessible element: the system slider would announce a percentage.
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" sets no trait, so VoiceOver's swipes would not adjust the value.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={score === null ? t('sheet.notScored') : t('sheet.scoreValue', { score })}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      accessibilityActions={[
+        { name: 'increment', label: t('sheet.raiseScore') },
+        { name: 'decrement', label: t('sheet.lowerScore') },
+      ]}
       onAccessibilityAction={handleAccessibilityAction}
     >
       <Slider
         importantForAccessibility="no-hide-descendants"
-        minimumValue={0}
-        maximumValue={MAX_PHASE_SCORE}
+        minimumValue={UNSCORED_POSITION}
+        maximumValue={MAX_POSITION}
         step={1}
         tapToSeek
         value={position}
-        onValueChange={handleValueChange}
+        onValueChange={changePosition}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.separator}
         thumbTintColor={score === null ? colors.textSecondary : colors.primary}
