@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
+import { Platform } from 'react-native';
 
 import { createFakeServices } from '@/dev/fakes/fakeServices';
 import { createPhotoFields } from '@/services/tastings/tasting';
@@ -32,6 +33,14 @@ test('a deep link does not skip the age confirmation', async () => {
   expect(screen.queryByLabelText('Name')).toBeNull();
 });
 
+test('a deep link opens once the age is confirmed', async () => {
+  await launchApp(createFakeServices(), '/editor');
+
+  await pressButton('I am of legal age');
+
+  expect(screen.getByRole('heading', { name: 'New tasting' })).toBeVisible();
+});
+
 test.each(['/no-such-page', '/tasting/unknown', '/sheet/unknown'])(
   '%s offers the way back',
   async (url) => {
@@ -50,6 +59,15 @@ test('a second tap on the active tab returns to its first screen', async () => {
   await pressControl('tab', 'My Cigars');
 
   expect(await screen.findByRole('heading', { name: 'My Cigars' })).toBeVisible();
+});
+
+test('the tabs are grouped under the role that the platform’s screen reader knows', async () => {
+  const accessibilityRole = Platform.select({ ios: 'tabbar', android: 'tablist' });
+
+  await renderApp();
+
+  const tabList = screen.UNSAFE_getByProps({ accessibilityRole });
+  expect(within(tabList).getAllByRole('tab')).toHaveLength(4);
 });
 
 test('storage that fails at launch can be retried', async () => {

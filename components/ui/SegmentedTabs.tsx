@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import type { SelectionProps } from './overlay/OptionSheet';
+import { TabList } from './TabList';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
@@ -26,7 +27,7 @@ export function SegmentedTabs<Value extends string>({
   }
 
   return (
-    <View role="tablist" style={styles.track}>
+    <TabList style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -49,7 +50,7 @@ export function SegmentedTabs<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

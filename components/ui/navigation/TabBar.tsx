@@ -1,11 +1,12 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { TabList } from '@/components/ui/TabList';
 import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/icons';
 import { FIXED_SIZE_FONT_SCALE, radius, shadows, sizes, spacing } from '@/constants/theme';
@@ -47,7 +48,7 @@ export function TabBar({ tabs, state, navigation }: TabBarProps): ReactElement |
         locations={[0, 0.6]}
         style={[styles.fade, { height: bottom + sizes.tabBar + spacing.md }]}
       />
-      <View role="tablist" style={[styles.bar, { bottom }]}>
+      <TabList style={[styles.bar, { bottom }]}>
         {tabs.map((tab) => {
           const isActive = tab.routeName === activeRouteName;
           const color = isActive ? 'primary' : 'textSecondary';
@@ -73,7 +74,7 @@ export function TabBar({ tabs, state, navigation }: TabBarProps): ReactElement |
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
     </>
   );
 }
