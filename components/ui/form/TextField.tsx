@@ -1,6 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+  type TextInput,
+  type TextInputProps,
+} from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { sizes } from '@/constants/theme';
@@ -25,27 +32,54 @@ export function TextField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function focusInput(): void {
+    inputRef.current?.focus();
+  }
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur();
+  }
+
+  // The form calls `focus` on its first invalid field.
+  useImperativeHandle(ref, () => ({ focus: focusInput }));
 
   return (
     <FormRow label={label} error={fieldState.error?.message}>
-      <AppTextInput
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => KeyboardController.setFocusTo('next')}
-        {...inputProps}
-        aria-label={label}
-        ref={ref}
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        style={styles.input}
-      />
+      <View style={styles.inputFrame}>
+        <AppTextInput
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => KeyboardController.setFocusTo('next')}
+          {...inputProps}
+          aria-label={label}
+          ref={inputRef}
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={handleBlur}
+          style={styles.input}
+        />
+        {/* On Android, a right-aligned input consumes a drag that should scroll the form. */}
+        {Platform.OS === 'android' && !isFocused && (
+          <Pressable
+            accessible={false}
+            focusable={false}
+            onPress={focusInput}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
       {trailing}
     </FormRow>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, minHeight: sizes.row, textAlign: 'right' },
+  inputFrame: { flex: 1 },
+  input: { minHeight: sizes.row, textAlign: 'right' },
 });

@@ -25,12 +25,14 @@ export function ScreenHeader({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [trailingWidth, setTrailingWidth] = useState(sizes.touchTarget);
+  // Pixel rounding can make the difference negative, which Yoga treats as no limit.
+  const maxSpacerWidth = Math.max(0, trailingWidth - sizes.touchTarget);
 
   return (
     <View style={[styles.header, { height: top + sizes.header, paddingTop: top }]}>
       <View style={styles.side}>{leading}</View>
       {/* Balances a wider trailing side, which centres the title as far as there is room. */}
-      <View style={[styles.spacer, { maxWidth: trailingWidth - sizes.touchTarget }]} />
+      <View style={[styles.spacer, { maxWidth: maxSpacerWidth }]} />
       <AppText
         role="heading"
         aria-hidden={title === ''}
