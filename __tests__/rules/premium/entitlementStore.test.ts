@@ -1,4 +1,5 @@
 import { createFakeServices } from '@/dev/fakes/fakeServices';
+import { FREE_ENTITLEMENT } from '@/services/billing/billing';
 
 import { launchStores } from '../../support/seedStores';
 
@@ -29,4 +30,30 @@ test('an expired subscription ends once the store answers', async () => {
   await entitlement.refreshEntitlement();
 
   expect(entitlement.getState().premium).toBe(false);
+});
+
+test('a purchase unlocks premium although the storage is full', async () => {
+  const services = createFakeServices();
+  jest
+    .spyOn(services.billing, 'purchase')
+    .mockResolvedValue({ status: 'purchased', entitlement: SUBSCRIPTION });
+  const { entitlement } = await launchStores(services);
+  services.storage.isFull = true;
+
+  await entitlement.purchasePackage('yearly');
+
+  expect(entitlement.getState().premium).toBe(true);
+});
+
+test('a refresh that began before a purchase does not revoke it', async () => {
+  const services = createFakeServices();
+  const { entitlement } = await launchStores(services);
+  jest.spyOn(services.billing, 'getEntitlement').mockImplementationOnce(async () => {
+    await entitlement.purchasePackage('lifetime');
+    return FREE_ENTITLEMENT;
+  });
+
+  await entitlement.refreshEntitlement();
+
+  expect(entitlement.getState().premium).toBe(true);
 });
