@@ -8,7 +8,7 @@ import type { OverlayProps } from '@/components/ui/overlay/Overlay';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-import { StoredPhoto } from './StoredPhoto';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoViewerProps extends OverlayProps {
   photoName: string;
@@ -27,8 +27,8 @@ export function PhotoViewer({ photoName, isVisible, onClose }: PhotoViewerProps)
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View accessibilityViewIsModal style={styles.viewer}>
-        <StoredPhoto photoName={photoName} fit="contain" />
+      <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.viewer}>
+        <ZoomablePhoto photoName={photoName} />
         <View style={[styles.closeButton, { top }]}>
           <IconButton icon="close" label={t('common.close')} onPress={onClose} />
         </View>

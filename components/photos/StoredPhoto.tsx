@@ -1,20 +1,21 @@
-import { Image } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 
-interface StoredPhotoProps {
+interface StoredPhotoProps extends Pick<ImageProps, 'allowDownscaling' | 'onLoad'> {
   photoName: string;
   fit: 'cover' | 'contain';
 }
 
 /** Fills its parent. It stays transparent if the file cannot be loaded. */
-export function StoredPhoto({ photoName, fit }: StoredPhotoProps): ReactElement {
+export function StoredPhoto({ photoName, fit, ...imageProps }: StoredPhotoProps): ReactElement {
   const { photos } = useServices();
 
   return (
     <Image
+      {...imageProps}
       source={{ uri: photos.getPhotoUri(photoName) }}
       recyclingKey={photoName}
       contentFit={fit}
