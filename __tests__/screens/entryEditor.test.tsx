@@ -104,6 +104,16 @@ describe('the photo', () => {
     expect(getDisplayedPhotoUris()).toHaveLength(1);
   });
 
+  test('must finish importing before the entry can be saved', async () => {
+    const { photos } = await renderApp({ url: PREFILLED_URL });
+    jest.spyOn(photos, 'importPhoto').mockReturnValue(new Promise(noop));
+
+    await pressButton('Add photo');
+    await pressButton('Camera');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
   test('still loads after the document directory moves', async () => {
     const services = await renderApp({ url: PREFILLED_URL });
     await pressButton('Add photo');

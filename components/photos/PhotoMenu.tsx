@@ -13,6 +13,8 @@ interface PhotoMenuProps extends OverlayProps {
   hasPhoto: boolean;
   getTarget: () => PhotoTarget;
   onChangePhoto: (photoName: string | null) => void;
+  /** Loading and resizing the photo can take seconds after the system's picker has closed. */
+  onChangeImporting: (isImporting: boolean) => void;
 }
 
 /** Offers camera, library and removal, and explains a denied permission. */
@@ -20,6 +22,7 @@ export function PhotoMenu({
   hasPhoto,
   getTarget,
   onChangePhoto,
+  onChangeImporting,
   ...overlayProps
 }: PhotoMenuProps): ReactElement {
   const { t } = useTranslation();
@@ -28,6 +31,7 @@ export function PhotoMenu({
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
+    onChangeImporting(true);
     try {
       await drafts.update(() => ({ photoTarget: getTarget() }));
       const result = await photoPicker.pickPhoto(source);
@@ -38,6 +42,7 @@ export function PhotoMenu({
       crashReporter.reportError(error);
       snackbar.showMessage({ text: t('photo.failed') });
     }
+    onChangeImporting(false);
   }
 
   const actions: SheetAction[] = [

@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,6 +28,7 @@ export function EntryEditorScreen({ draft, isNew }: EntryEditorScreenProps): Rea
   const { t } = useTranslation();
   const form = useEntryForm(draft);
   const openPicker = useCigarPicker(form.applyPickerResult);
+  const [isImportingPhoto, setIsImportingPhoto] = useState(false);
 
   return (
     <Screen
@@ -36,11 +37,20 @@ export function EntryEditorScreen({ draft, isNew }: EntryEditorScreenProps): Rea
     >
       <FormBody
         footer={
-          <Button label={t('common.save')} isBusy={form.isSaving} onPress={form.submitEntry} />
+          <Button
+            label={t('common.save')}
+            isBusy={form.isSaving}
+            isDisabled={isImportingPhoto}
+            onPress={form.submitEntry}
+          />
         }
       >
         <View style={styles.shortcuts}>
-          <PhotoTile form={form} />
+          <PhotoTile
+            form={form}
+            isImporting={isImportingPhoto}
+            onChangeImporting={setIsImportingPhoto}
+          />
           <Card onPress={openPicker} style={styles.pickerCard}>
             <SummaryRow
               title={t('editor.pickFromCatalogue')}

@@ -2,10 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CameraIcon } from '@/components/photos/CameraIcon';
 import { PhotoMenu } from '@/components/photos/PhotoMenu';
 import { StoredPhoto } from '@/components/photos/StoredPhoto';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { FIXED_SIZE_FONT_SCALE, radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -13,7 +13,13 @@ import { createPhotoFields } from '@/services/tastings/tasting';
 
 import type { EntryForm } from './useEntryForm';
 
-export function PhotoTile({ form }: { form: EntryForm }): ReactElement {
+interface PhotoTileProps {
+  form: EntryForm;
+  isImporting: boolean;
+  onChangeImporting: (isImporting: boolean) => void;
+}
+
+export function PhotoTile({ form, isImporting, onChangeImporting }: PhotoTileProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -28,10 +34,11 @@ export function PhotoTile({ form }: { form: EntryForm }): ReactElement {
     <>
       <Touchable
         aria-label={label}
+        aria-busy={isImporting}
         onPress={() => setIsMenuOpen(true)}
         style={[styles.tile, photoUri === null && styles.emptyTile]}
       >
-        <Icon name="camera" />
+        <CameraIcon isImporting={isImporting} />
         <AppText
           variant="captionStrong"
           color="primary"
@@ -40,12 +47,13 @@ export function PhotoTile({ form }: { form: EntryForm }): ReactElement {
         >
           {label}
         </AppText>
-        {photoUri !== null && <StoredPhoto photoName={photoUri} fit="cover" />}
+        {photoUri !== null && !isImporting && <StoredPhoto photoName={photoUri} fit="cover" />}
       </Touchable>
       <PhotoMenu
         isVisible={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
         hasPhoto={hasPhoto}
+        onChangeImporting={onChangeImporting}
         getTarget={form.getPhotoTarget}
         onChangePhoto={(photoName) => form.changeValues(createPhotoFields(photoName))}
       />
