@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPhases, buildTasting } from '../support/builders';
 import { deleteOpenTasting, getListedScores } from '../support/journalSteps';
@@ -71,6 +71,19 @@ describe('My Cigars', () => {
     await renderApp({ tastings: [buildTasting(fields)] });
 
     expect(screen.queryByText('Continue tasting')).toBeNull();
+  });
+
+  test('a double tap on a card opens the entry once', async () => {
+    await renderApp({ tastings: [buildTasting()] });
+    const card = screen.getByRole('button', { name: /Serie D No\. 4/ });
+
+    await act(async () => {
+      fireEvent.press(card);
+      fireEvent.press(card);
+    });
+    await pressButton('Back');
+
+    expect(screen).toHavePathname('/');
   });
 
   test('an unreadable record is announced', async () => {

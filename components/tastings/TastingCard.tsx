@@ -42,7 +42,7 @@ export const TastingCard = memo(function TastingCard({
   );
 
   return (
-    <Card onPress={() => router.push(`/tasting/${tasting.id}`)}>
+    <Card onPress={() => router.navigate(`/tasting/${tasting.id}`)}>
       <SummaryRow
         thumbnail={<CigarThumbnail cigar={tasting} photoName={tasting.photoUri} />}
         overline={tasting.brand}
