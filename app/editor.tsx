@@ -16,7 +16,10 @@ export default function EditorRoute(): ReactElement {
   const [draft] = useState(() => openDraft(source, stores, services, formatter));
   // Decided once, because saving changes both.
   const [isNew] = useState(() => !stores.tastings.getLiveRecord(draft.tastingId));
-  const [needsPremium] = useState(() => isNew && !stores.tastings.canAddTasting());
+  // A stored draft always opens, so that it can be read or discarded. Saving it checks the limit.
+  const [needsPremium] = useState(
+    () => isNew && !stores.tastings.canAddTasting() && !stores.drafts.findDraft(draft.tastingId),
+  );
 
   const editor = <EntryEditorScreen draft={draft} isNew={isNew} />;
   return needsPremium ? <PremiumGuard reason="tastingLimit">{editor}</PremiumGuard> : editor;

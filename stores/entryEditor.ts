@@ -29,7 +29,11 @@ function findStoredDraft(
 ): EntryDraft | undefined {
   if (source.tastingId) return drafts.findDraft(source.tastingId);
   if (source.cigarId || source.listItemId || source.copyOfId) return undefined;
-  return drafts.getState().drafts.find((draft) => !tastings.getRecord(draft.tastingId));
+  return drafts
+    .getState()
+    .drafts.find(
+      ({ tastingId }) => !tastings.getRecord(tastingId) && !tastings.isUnreadable(tastingId),
+    );
 }
 
 function getInitialDetails(source: EntrySource, stores: Stores, currency: string): CigarDetails {

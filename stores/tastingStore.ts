@@ -42,6 +42,8 @@ export function createTastingStore(
 
     addTasting: (id, fields) =>
       store.writeRecords(() => {
+        // `writeRecords` would skip the record, and the caller would take it as saved.
+        if (store.isUnreadable(id)) throw new Error(`id=${id} belongs to an unreadable tasting`);
         assertCanAddTasting();
         return [createTasting(id, fields, services.clock.now())];
       }),

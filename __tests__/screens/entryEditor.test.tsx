@@ -1,8 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
-import { getDisplayedPhotoUris, getListedScores } from '../support/journalSteps';
-import { pressButton, pressControl, renderApp, restartApp, typeText } from '../support/renderApp';
+import { buildTasting } from '../support/builders';
+import { deleteOpenTasting, getDisplayedPhotoUris, getListedScores } from '../support/journalSteps';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../support/renderApp';
 import { launchStores } from '../support/seedStores';
 
 const PREFILLED_URL = '/editor?cigarId=cu-partagas-serie-d-no-4';
@@ -74,6 +82,18 @@ describe('the draft', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Shorts');
   });
 
+  test('still opens once the free tier is full', async () => {
+    const services = await renderApp({ url: '/editor' });
+    await typeText('Name', 'Shorts');
+    const { tastings } = await launchStores(services);
+    await tastings.writeRecords(() => [buildTasting(), buildTasting(), buildTasting()]);
+    await restartApp(services);
+
+    await pressButton(/Unsaved draft/);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Shorts');
+  });
+
   test.each([
     { buttons: ['Close', 'Discard'], expectedScores: [] },
     { buttons: ['Save', 'Done'], expectedScores: ['—'] },
@@ -86,6 +106,50 @@ describe('the draft', () => {
     expect(screen).toHavePathname('/');
     expect(screen.queryByText('Unsaved draft')).toBeNull();
     expect(getListedScores()).toEqual(expectedScores);
+  });
+});
+
+describe('the draft of a saved tasting', () => {
+  const tasting = buildTasting();
+
+  async function storeDraft() {
+    const services = await renderApp({
+      tastings: [tasting],
+      url: `/editor?tastingId=${tasting.id}`,
+    });
+    await typeText('Name', 'Shorts');
+    return services;
+  }
+
+  async function restartWithUnreadableTasting(services) {
+    services.storage.values.set(`tasting:${tasting.id}`, '{');
+    await restartApp(services);
+  }
+
+  test('is removed with the tasting once Undo expires', async () => {
+    await restartApp(await storeDraft(), `/tasting/${tasting.id}`);
+
+    await deleteOpenTasting();
+    await advanceTime(8000);
+
+    expect(screen.queryByText('Unsaved draft')).toBeNull();
+  });
+
+  test('is not resumed as a new entry if the tasting is unreadable', async () => {
+    await restartWithUnreadableTasting(await storeDraft());
+
+    await pressButton('Add tasting');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
+  });
+
+  test('is not reported as saved if the tasting is unreadable', async () => {
+    await restartWithUnreadableTasting(await storeDraft());
+    await pressButton(/Unsaved draft/);
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/That couldn’t be saved/)).toBeVisible();
   });
 });
 

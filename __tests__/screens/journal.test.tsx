@@ -135,6 +135,18 @@ describe('Entry detail', () => {
     expect(getListedScores()).toEqual(['80']);
   });
 
+  test('an Undo that failed to save is offered again', async () => {
+    const { storage } = await openDetail({ finalScore: 80 });
+    await deleteOpenTasting();
+    storage.isFull = true;
+    await pressButton('Undo');
+    storage.isFull = false;
+
+    await pressButton('Undo');
+
+    expect(getListedScores()).toEqual(['80']);
+  });
+
   test('Taste again starts an unscored entry of today with the same technical data', async () => {
     await openDetail({ vitola: 'Robusto', phases: buildPhases(9) });
 

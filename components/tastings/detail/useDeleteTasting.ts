@@ -10,24 +10,32 @@ import { useStores } from '@/hooks/useStores';
 export function useDeleteTasting(tastingId: string): () => void {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
-  const { tastings, snackbar } = useStores();
+  const { tastings, drafts, snackbar } = useStores();
   const handleSaveError = useSaveErrorHandler();
   const requireTastingSlot = useRequireTastingSlot();
 
-  function undoDelete(): void {
-    requireTastingSlot(() => tastings.restoreTasting(tastingId).catch(handleSaveError));
+  function restoreTasting(): void {
+    tastings.restoreTasting(tastingId).catch((error: unknown) => {
+      crashReporter.reportError(error);
+      offerUndo(t('common.saveFailed'));
+    });
   }
 
-  function offerUndo(): void {
+  function finalizeDelete(): void {
+    tastings.removeDeletedPhoto(tastingId).catch(crashReporter.reportError);
+    drafts.removeDraft(tastingId).catch(crashReporter.reportError);
+  }
+
+  function offerUndo(text: string): void {
     snackbar.showMessage({
-      text: t('detail.deleted'),
-      action: { label: t('common.undo'), onPress: undoDelete },
-      onExpire: () => tastings.removeDeletedPhoto(tastingId).catch(crashReporter.reportError),
+      text,
+      action: { label: t('common.undo'), onPress: () => requireTastingSlot(restoreTasting) },
+      onExpire: finalizeDelete,
     });
   }
 
   return () => {
     goBack();
-    tastings.deleteTasting(tastingId).then(offerUndo, handleSaveError);
+    tastings.deleteTasting(tastingId).then(() => offerUndo(t('detail.deleted')), handleSaveError);
   };
 }
