@@ -18,10 +18,10 @@ test.each([
 });
 
 test.each([
-  [50, 124, 'mm', '50 × 124 mm'],
-  [50, 124, 'in', '50 × 4.88 in'],
+  [50, 124, 'mm', '50 × 124\u00a0mm'],
+  [50, 124, 'in', '50 × 4.88\u00a0in'],
   [50, null, 'mm', 'Ring gauge 50'],
-  [null, 124, 'mm', '124 mm'],
+  [null, 124, 'mm', '124\u00a0mm'],
   [null, null, 'mm', ''],
 ] as const)(
   'ring gauge %s and length %s in %s read %j',

@@ -11,14 +11,14 @@ test.each([
   [
     'en-GB',
     'A hand-made cigar from the Dominican Republic, with straight sides and a rounded head. ' +
-      'This Robusto is 127 mm long, with a ring gauge of 50. ' +
+      'This Robusto is 127\u00a0mm long, with a ring gauge of 50. ' +
       'The colorado maduro wrapper is Broadleaf tobacco from the United States. ' +
       'The cigar matures for 12 months.',
   ],
   [
     'it-IT',
     'Un sigaro fatto a mano proveniente dalla Repubblica Dominicana, con i lati dritti e la testa arrotondata. ' +
-      'Questo Robusto è lungo 127 mm e ha un cepo di 50. ' +
+      'Questo Robusto è lungo 127\u00a0mm e ha un cepo di 50. ' +
       'La fascia, di colore colorado maduro, è una foglia di Broadleaf che arriva dagli Stati Uniti. ' +
       'La stagionatura dura 12 mesi.',
   ],
@@ -45,7 +45,7 @@ test('writes one sentence when only the origin and shape are known', () => {
 });
 
 test.each([
-  [{ lengthMm: 76 }, 'This cigar is 76 mm long.', 'Questo sigaro è lungo 76 mm.'],
+  [{ lengthMm: 76 }, 'This cigar is 76\u00a0mm long.', 'Questo sigaro è lungo 76\u00a0mm.'],
   [{ ringGauge: 38 }, 'This cigar has a ring gauge of 38.', 'Questo sigaro ha un cepo di 38.'],
   [{ colour: 'oscuro' }, 'The wrapper is oscuro in colour.', 'La fascia è di colore oscuro.'],
   [{ wrapperCountry: 'EC' }, 'The wrapper comes from Ecuador.', 'La fascia arriva dall’Ecuador.'],

@@ -12,8 +12,8 @@ test('omits unknown facts', () => {
 });
 
 test.each([
-  [{ ringGauge: 52 }, 'Ring gauge', '52 · 20.6 mm'],
-  [{ lengthMm: 152 }, 'Length', '152 mm · 6 in'],
+  [{ ringGauge: 52 }, 'Ring gauge', '52 · 20.6\u00a0mm'],
+  [{ lengthMm: 152 }, 'Length', '152\u00a0mm · 6\u00a0in'],
   [{ wrapperVariety: 'Habano', wrapperCountry: 'EC' }, 'Wrapper', 'Habano · Ecuador'],
   [{ wrapperCountry: 'CU' }, 'Wrapper', 'Cuba'],
   [{ factoryVitola: 'Marevas' }, 'Factory vitola', 'Marevas'],
@@ -28,7 +28,7 @@ test('gives the length in the user’s unit first', () => {
     buildFormatter('en-US', 'in'),
   );
 
-  expect(actual).toContainEqual({ label: 'Length', value: '5 in · 127 mm' });
+  expect(actual).toContainEqual({ label: 'Length', value: '5\u00a0in · 127\u00a0mm' });
 });
 
 test.each([

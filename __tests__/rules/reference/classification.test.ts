@@ -35,8 +35,8 @@ test('cigars without a known length have no size ranges', () => {
 });
 
 test.each([
-  ['mm', '50 × 127–254 mm'],
-  ['in', '50 × 5–10 in'],
+  ['mm', '50 × 127–254\u00a0mm'],
+  ['in', '50 × 5–10\u00a0in'],
 ] as const)('formats size ranges in %s', (lengthUnit, expected) => {
   const sizes = {
     ringGauge: { min: 50, median: 50, max: 50 },
