@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Notice } from '@/components/ui/Notice';
 import { RowAccessory } from '@/components/ui/RowAccessory';
 import { SummaryRow } from '@/components/ui/SummaryRow';
+import { UnreadableNotice } from '@/components/ui/UnreadableNotice';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
@@ -18,24 +17,6 @@ import { countScoredPhases } from '@/services/tastings/phases';
 import type { Tasting } from '@/services/tastings/tasting';
 import { toCalendarDate } from '@/services/units/calendarDate';
 
-function UnreadableNotice(): ReactElement | null {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const count = useStore(useStores().tastings, (state) => state.unreadableCount);
-  if (count === 0) return null;
-
-  return (
-    <View style={styles.notice}>
-      <Notice
-        icon="warning"
-        tone="danger"
-        title={t('journal.unreadableTitle', { count })}
-        message={t('journal.unreadableMessage')}
-      />
-    </View>
-  );
-}
-
 function DraftCards(): ReactElement[] {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -44,7 +25,7 @@ function DraftCards(): ReactElement[] {
   return drafts.map(({ tastingId, values }) => (
     <Card
       key={tastingId}
-      style={[styles.notice, styles.resumeCard]}
+      style={styles.resumeCard}
       onPress={() => router.navigate({ pathname: '/editor', params: { tastingId } })}
     >
       <SummaryRow
@@ -62,10 +43,7 @@ function UnfinishedTastingCard({ tasting }: { tasting: Tasting }): ReactElement 
   const styles = useStyles();
 
   return (
-    <Card
-      style={[styles.notice, styles.resumeCard]}
-      onPress={() => router.navigate(`/sheet/${tasting.id}`)}
-    >
+    <Card style={styles.resumeCard} onPress={() => router.navigate(`/sheet/${tasting.id}`)}>
       <SummaryRow
         thumbnail={<Icon name="flame" size={26} />}
         overline={t('journal.continueTasting')}
@@ -84,7 +62,7 @@ export function JournalNotices({ tastings }: { tastings: readonly Tasting[] }): 
 
   return (
     <>
-      <UnreadableNotice />
+      <UnreadableNotice storeName="tastings" />
       <DraftCards />
       {unfinishedTasting && <UnfinishedTastingCard tasting={unfinishedTasting} />}
     </>
@@ -92,6 +70,5 @@ export function JournalNotices({ tastings }: { tastings: readonly Tasting[] }): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  notice: { marginBottom: spacing.sm },
-  resumeCard: { borderWidth: 1, borderColor: colors.accent },
+  resumeCard: { marginBottom: spacing.sm, borderWidth: 1, borderColor: colors.accent },
 }));
