@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { buildPhases, buildTasting } from '@/__tests__/support/builders';
 
 import { test } from '../support/appPreview';
@@ -90,6 +92,11 @@ test('paid material of the Other tab', async ({ app, page }) => {
   }
   await page.getByRole('tab', { name: 'Vitolas' }).click();
   await page.getByText('Toro', { exact: true }).hover();
-  await page.mouse.wheel(0, 3000);
+  // The list renders further rows only as it scrolls.
+  await expect(async () => {
+    await page.mouse.wheel(0, 800);
+    await expect(page.getByText('Cuban factory names')).toBeAttached({ timeout: 1000 });
+  }).toPass();
+  await app.scrollToText('Cuban factory names');
   await app.captureScreen('reference/classification-factory-names');
 });

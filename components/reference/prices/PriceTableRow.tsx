@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,7 +33,8 @@ export function PriceTableHeader(): ReactElement {
   );
 }
 
-export function PriceTableRow({ row }: { row: PriceRow }): ReactElement {
+// Memoized, because the list renders its mounted rows again on each keystroke.
+export const PriceTableRow = memo(function PriceTableRow({ row }: { row: PriceRow }): ReactElement {
   const { t, formatPrice } = useFormatter();
   const unitPriceCents = calculateUnitPriceCents(row.packPriceCents, row.packSize);
   const packSize = t(`reference.prices.packSizes.${row.category}`, { count: row.packSize });
@@ -65,7 +66,7 @@ export function PriceTableRow({ row }: { row: PriceRow }): ReactElement {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.card },
