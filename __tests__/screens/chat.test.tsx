@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { router } from 'expo-router';
-import { AppState, FlatList } from 'react-native';
+import { FlatList } from 'react-native';
 
 import { createFakeServices } from '@/dev/fakes/fakeServices';
 import { ApiError } from '@/services/api/errors';
 
+import { setAppState } from '../support/appState';
 import { buildAccount } from '../support/builders';
 import { postOtherUserMessage } from '../support/chatSteps';
 import { advanceTime, pressButton, renderApp, restartApp, typeText } from '../support/renderApp';
@@ -13,7 +14,6 @@ import { advanceTime, pressButton, renderApp, restartApp, typeText } from '../su
 const ACCOUNT = buildAccount();
 
 async function renderChat(...incomingTexts: string[]) {
-  jest.mocked(AppState.addEventListener).mockClear();
   const services = createFakeServices();
   for (const text of incomingTexts) postOtherUserMessage(services, text);
   await renderApp({ services, url: '/chat', isPremium: true, account: ACCOUNT });
@@ -25,11 +25,6 @@ async function sendFirstMessage(text: string) {
   await typeText('Write a message', text);
   await pressButton('Send');
   await pressButton('Accept and send');
-}
-
-async function setAppState(state: 'active' | 'background') {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(async () => calls.forEach(([, listener]) => listener(state)));
 }
 
 function getMessageList() {
