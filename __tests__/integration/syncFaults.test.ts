@@ -58,9 +58,10 @@ function interruptWrite(injectFault: (database: Client) => Promise<unknown>): In
   };
 }
 
+/** With a timeout, in milliseconds, the query returns only once each connection has ended. */
 function dropConnections(database: Client) {
   return database.query(`
-    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    SELECT pg_terminate_backend(pid, timeout => 10000) FROM pg_stat_activity
     WHERE datname = current_database() AND pid <> pg_backend_pid()`);
 }
 
@@ -83,14 +84,13 @@ test('the next sync completes an upload during which the server was killed', asy
   expect(await fetchServerArchive(phone)).toEqual(getLocalArchive(phone));
 });
 
-test('a later sync completes an upload during which the database connections dropped', async () => {
+test('the next sync completes an upload during which the database connections dropped', async () => {
   const { phone, result } = await uploadWithFault(dropConnections);
   expect(result).toMatchObject({ status: 'serverError', uploadedRecordCount: 100 });
 
-  // The server's pool checks a connection only after it has been idle for a second.
-  await retry(() => syncPhones(phone), { retries: 10, delay: 200 });
+  const nextResult = await phone.sync.syncNow();
 
-  expect(phone.tastings.getState()).toMatchObject({ liveCount: 250, pendingCount: 0 });
+  expect(nextResult).toMatchObject({ status: 'completed', uploadedRecordCount: 150 });
   expect(await fetchServerArchive(phone)).toEqual(getLocalArchive(phone));
 });
 

@@ -4,15 +4,24 @@ package database
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 )
 
+// The default of pgx. Only a ping detects a connection that the network dropped without closing it.
+const maxIdleTimeWithoutPing = time.Second
+
 // Open connects to databaseURL and applies the pending migrations. The caller closes the pool.
 func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
-	pool, err := pgxpool.New(ctx, databaseURL)
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	poolConfig.ShouldPing = shouldPing
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create pool for DATABASE_URL: %w", err)
 	}
 	if err := pool.Ping(ctx); err != nil {
 		pool.Close()
@@ -23,4 +32,10 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		return nil, err
 	}
 	return pool, nil
+}
+
+// shouldPing selects the idle connections that may be dead, which the pool replaces if the ping fails.
+// A connection that PostgreSQL has terminated is readable, so a busy pool needs no round trip to find it.
+func shouldPing(_ context.Context, params pgxpool.ShouldPingParams) bool {
+	return params.IdleDuration > maxIdleTimeWithoutPing || isSocketReadable(params.Conn.PgConn().Conn())
 }

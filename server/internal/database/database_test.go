@@ -4,7 +4,9 @@ import (
 	"strings"
 	"testing"
 
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 	"golang.org/x/sync/errgroup"
 
 	"tercio/server/internal/database"
@@ -36,4 +38,16 @@ func TestOpenNamesTheSettingForAMissingDatabase(t *testing.T) {
 	_, err := database.Open(t.Context(), databaseURL)
 
 	assert.ErrorContains(t, err, "connect to DATABASE_URL")
+}
+
+func TestPoolDoesNotPingALiveConnectionThatWasJustUsed(t *testing.T) {
+	t.Parallel()
+	pool := databasetest.NewPool(t)
+	conn, err := pool.Acquire(t.Context())
+	require.NoError(t, err)
+	defer conn.Release()
+
+	actual := pool.Config().ShouldPing(t.Context(), pgxpool.ShouldPingParams{Conn: conn.Conn()})
+
+	assert.False(t, actual)
 }

@@ -43,17 +43,13 @@ func TestSyncCompletesWithRequestsAlternatingBetweenReplicas(t *testing.T) {
 	assert.Equal(t, photo, first.send(t, "GET /media/"+key, nil).Body.Bytes())
 }
 
-func TestSyncResumesAfterTheDatabaseDropsItsConnections(t *testing.T) {
+func TestNextSyncCompletesAfterTheDatabaseDropsItsConnections(t *testing.T) {
 	t.Parallel()
 	fixture := backendtest.New(t)
 	anna := newSignedInClient(t, fixture)
 	anna.putTastings(t, backendtest.BuildTasting(object{"name": "Before"}))
 
 	terminateConnections(t, fixture)
-	// Each dropped connection fails at most one request.
-	for range fixture.Pool.Stat().TotalConns() {
-		anna.send(t, "GET /archive", nil)
-	}
 	anna.putTastings(t, backendtest.BuildTasting(object{"name": "After"}))
 
 	assert.Equal(t, []string{"Before", "After"}, getNames(anna.getPage(t, "")))
