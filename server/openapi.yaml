@@ -527,11 +527,11 @@ components:
         tastings:
           type: array
           items: { $ref: '#/components/schemas/Tasting' }
-          x-go-type: '[]json.RawMessage'
+          x-go-type: RawRecords
         listItems:
           type: array
           items: { $ref: '#/components/schemas/ListItem' }
-          x-go-type: '[]json.RawMessage'
+          x-go-type: RawRecords
     ArchivePage:
       type: object
       required: [tastings, listItems, cursor, hasMore]

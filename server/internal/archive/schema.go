@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"encoding/json"
 	"errors"
+	"fmt"
 	"strconv"
 	"strings"
 	"time"
@@ -14,6 +15,10 @@ import (
 
 	"tercio/server"
 )
+
+// Admits a record of maximal length with every character escaped. Decoded into maps, JSON can take
+// 50 times its size.
+const maxRecordBytes = 512 << 10
 
 // FieldError names the invalid field of a record.
 type FieldError struct {
@@ -36,6 +41,9 @@ var validationOptions = []openapi3.SchemaValidationOption{
 
 // decodeWithSchema validates body against a schema of openapi.yaml and stores it in destination.
 func decodeWithSchema(body []byte, schemaName string, destination any) error {
+	if len(body) > maxRecordBytes {
+		return fmt.Errorf("record has %d bytes, expected at most %d", len(body), maxRecordBytes)
+	}
 	decoder := json.NewDecoder(bytes.NewReader(body))
 	// BindJSONValue cannot bind a float64 of a million or more to an int.
 	decoder.UseNumber()

@@ -10,8 +10,6 @@ import (
 	"tercio/server/internal/apigen"
 )
 
-const maxBatchSize = 100
-
 type parsedBatch struct {
 	records  []record
 	rejected []apigen.RejectedRecord
@@ -52,8 +50,8 @@ func parseChanges(changes apigen.ArchiveChanges) (*parsedBatch, error) {
 	if changes.Tastings == nil || changes.ListItems == nil {
 		return nil, fmt.Errorf("%w: tastings and listItems are required", ErrInvalidBatch)
 	}
-	if recordCount := len(changes.Tastings) + len(changes.ListItems); recordCount > maxBatchSize {
-		return nil, fmt.Errorf("%w: %d records, expected at most %d", ErrInvalidBatch, recordCount, maxBatchSize)
+	if recordCount := len(changes.Tastings) + len(changes.ListItems); recordCount > apigen.MaxBatchSize {
+		return nil, fmt.Errorf("%w: %d records, expected at most %d", ErrInvalidBatch, recordCount, apigen.MaxBatchSize)
 	}
 	batch := &parsedBatch{rejected: []apigen.RejectedRecord{}}
 	batch.addRecords(changes.Tastings, parseTasting)

@@ -103,6 +103,7 @@ func TestPutArchiveRejectsOnlyTheInvalidRecord(t *testing.T) {
 		"label: must not be blank":           {"label": " "},
 		"label: Value is not nullable":       {"label": nil},
 		"list: value is not one of":          {"list": "wishlist"},
+		"bytes, expected at most 524288":     {"unknownField": strings.Repeat("a", 512<<10)},
 		"id: string doesn't match":           {"id": "1"},
 		"updatedAt: string doesn't match":    {"updatedAt": "9999-12-31T23:59:59-01:00"},
 	} {
