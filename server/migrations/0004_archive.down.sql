@@ -1,1 +1,1 @@
-DROP TABLE photos, archive_records, archives;
+DROP TABLE photos, tasting_keys, archive_records, archives;

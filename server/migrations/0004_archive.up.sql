@@ -29,6 +29,21 @@ CREATE INDEX archive_records_photo_idx ON archive_records (photo_key, user_id) W
 CREATE INDEX archive_records_missing_photo_idx ON archive_records (user_id, photo_key) WHERE is_photo_missing;
 CREATE INDEX archive_records_tombstone_idx ON archive_records (user_id, received_at) WHERE is_deleted;
 
+-- The search and sort keys of each live tasting. The server computes them, because lower() and
+-- normalize() depend on the database's locale and encoding.
+CREATE TABLE tasting_keys (
+    user_id      uuid NOT NULL REFERENCES archives ON DELETE CASCADE,
+    id           uuid NOT NULL,
+    tasted_on    date NOT NULL,
+    created_at   timestamptz NOT NULL,
+    final_score  integer,
+    is_favourite boolean NOT NULL,
+    name_key     text COLLATE "C" NOT NULL,
+    brand_key    text COLLATE "C" NOT NULL,
+    search_key   text COLLATE "C" NOT NULL,
+    PRIMARY KEY (user_id, id)
+);
+
 CREATE TABLE photos (
     user_id            uuid NOT NULL REFERENCES archives ON DELETE CASCADE,
     key                text NOT NULL,

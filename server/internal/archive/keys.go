@@ -5,11 +5,13 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/jackc/pgx/v5"
+
 	"tercio/server/internal/apigen"
 	"tercio/server/internal/usertext"
 )
 
-// These rules match the app's services/text. Changing one needs a migration that resets indexed_revision.
+// These rules match the app's services/text. After a change, a tasting keeps its old keys until it is written again.
 
 const sortKeyNumberWidth = 8
 
@@ -19,6 +21,27 @@ var (
 	numberPrefix = regexp.MustCompile(`(?:\bn[or]?[.°]*|#)\s*(\d)`)
 	punctuation  = regexp.MustCompile(`[[:punct:]¡-¿\x{2010}-\x{2027}]+`)
 )
+
+func (w *writer) queueKeyUpdate(batch *pgx.Batch, tasting apigen.Tasting) {
+	if tasting.Deleted {
+		batch.Queue(`DELETE FROM tasting_keys WHERE user_id = $1 AND id = $2`, w.userID, tasting.ID)
+		return
+	}
+	batch.Queue(`
+		INSERT INTO tasting_keys
+			(user_id, id, tasted_on, created_at, final_score, is_favourite, name_key, brand_key, search_key)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+		ON CONFLICT (user_id, id) DO UPDATE SET
+			tasted_on = excluded.tasted_on,
+			created_at = excluded.created_at,
+			final_score = excluded.final_score,
+			is_favourite = excluded.is_favourite,
+			name_key = excluded.name_key,
+			brand_key = excluded.brand_key,
+			search_key = excluded.search_key`,
+		w.userID, tasting.ID, tasting.TastedOn.Time, tasting.CreatedAt.Time, tasting.FinalScore, tasting.IsFavourite,
+		createSortKey(tasting.Name), createSortKey(tasting.Brand), createSearchKey(tasting))
+}
 
 // createSortKey ignores case and accents, and puts "No. 2" before "No. 10".
 func createSortKey(text string) string {

@@ -62,11 +62,8 @@ type TastingPage struct {
 
 // ListTastings searches and sorts by the same rules as the app.
 func (s *Store) ListTastings(ctx context.Context, userID uuid.UUID, query TastingQuery) (TastingPage, error) {
-	if err := s.updateIndex(ctx, userID); err != nil {
-		return TastingPage{}, fmt.Errorf("update tasting index of user_id=%s: %w", userID, err)
-	}
 	ids, err := database.QueryRows(ctx, s.pool, pgx.RowTo[uuid.UUID], `
-		SELECT id FROM tasting_index
+		SELECT id FROM tasting_keys
 		WHERE user_id = $1 AND (is_favourite OR NOT $2) AND search_key LIKE ALL ($3)
 		ORDER BY `+query.formatOrder(),
 		userID, query.IsFavouritesOnly, createSearchPatterns(query.Search))

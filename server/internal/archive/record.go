@@ -35,6 +35,8 @@ type record struct {
 	isDeleted bool
 	photoKey  *string
 	body      json.RawMessage
+	// tasting is nil for a list item.
+	tasting *apigen.Tasting
 }
 
 func parseTasting(body []byte) (record, error) {
@@ -48,6 +50,7 @@ func parseTasting(body []byte) (record, error) {
 	tasting.FinalScore = CalculateFinalScore(tasting.Phases)
 
 	parsed, err := newRecord(recordKey{kindTasting, tasting.ID}, tasting.UpdatedAt, tasting.Deleted, tasting)
+	parsed.tasting = &tasting
 	if !tasting.Deleted {
 		parsed.photoKey = tasting.PhotoRemoteKey
 	}

@@ -63,6 +63,9 @@ func (w *writer) mergeRecords(ctx context.Context, records []record) ([]uuid.UUI
 		updatedAtByKey[incoming.recordKey] = incoming.updatedAt
 		w.version.revision++
 		w.queueUpsert(&batch, incoming)
+		if incoming.tasting != nil {
+			w.queueKeyUpdate(&batch, *incoming.tasting)
+		}
 	}
 	batch.Queue(`UPDATE archives SET revision = $2, record_count = $3 WHERE user_id = $1`,
 		w.userID, w.version.revision, w.recordCount)

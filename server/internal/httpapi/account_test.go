@@ -47,7 +47,7 @@ func TestDeleteAccountRemovesOnlyThatUsersRows(t *testing.T) {
 
 	anna.deleteAccount(t)
 
-	for _, table := range []string{"users", "sessions", "archives", "archive_records", "photos"} {
+	for _, table := range []string{"users", "sessions", "archives", "archive_records", "tasting_keys", "photos"} {
 		assert.Equal(t, 1, fixture.CountRows(t, table), table)
 	}
 	assert.Len(t, bruno.getPage(t, "").Tastings, 1)

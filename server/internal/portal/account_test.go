@@ -12,8 +12,6 @@ import (
 func TestDeleteAccountRemovesTheUser(t *testing.T) {
 	t.Parallel()
 	fixture := newTastingFixture(t, nil)
-	// Listing builds the index, whose rows must not block the deletion.
-	fixture.openPage(t, "/portal/tastings")
 	form := fixture.openPage(t, "/portal/account/delete")
 
 	actual := fixture.submitForm(t, form, url.Values{"password": {backendtest.Password}})

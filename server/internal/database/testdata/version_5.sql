@@ -84,6 +84,18 @@ CREATE TABLE public.sessions (
     expires_at timestamp with time zone NOT NULL
 );
 
+CREATE TABLE public.tasting_keys (
+    user_id uuid NOT NULL,
+    id uuid NOT NULL,
+    tasted_on date NOT NULL,
+    created_at timestamp with time zone NOT NULL,
+    final_score integer,
+    is_favourite boolean NOT NULL,
+    name_key text NOT NULL COLLATE pg_catalog."C",
+    brand_key text NOT NULL COLLATE pg_catalog."C",
+    search_key text NOT NULL COLLATE pg_catalog."C"
+);
+
 CREATE TABLE public.users (
     id uuid NOT NULL,
     email text NOT NULL,
@@ -115,6 +127,10 @@ INSERT INTO public.photos VALUES ('31707ce3-9d7c-4db9-b226-ec549ea1b6b4', '86507
 INSERT INTO public.schema_migrations VALUES (5, false);
 
 INSERT INTO public.sessions VALUES ('64b68dfc-7644-45c0-9cc1-ff44d4718c43', '31707ce3-9d7c-4db9-b226-ec549ea1b6b4', '2027-07-07 17:08:33.339139+00');
+
+INSERT INTO public.tasting_keys VALUES ('31707ce3-9d7c-4db9-b226-ec549ea1b6b4', '7b0c6f0e-3d52-4c1a-9a57-2f4e8d1b6c90', '2026-03-29', '2026-03-29 20:15:00+00', 80, false, 'serie d no. 00000004', 'partagas', ' 4 d espresso even finish from no partagas robusto serie start steady to wrapper');
+INSERT INTO public.tasting_keys VALUES ('31707ce3-9d7c-4db9-b226-ec549ea1b6b4', '80188a45-23ac-4eee-af78-7db9d047513b', '2026-03-29', '2026-03-29 20:15:00+00', 80, false, 'serie d no. 00000004', 'partagas', ' 4 d espresso even finish from no partagas robusto serie start steady to wrapper');
+INSERT INTO public.tasting_keys VALUES ('31707ce3-9d7c-4db9-b226-ec549ea1b6b4', 'e5524bf4-fdc4-44d8-a209-4cf1d200d7d2', '2026-03-29', '2026-03-29 20:15:00+00', 80, false, 'serie d no. 00000004', 'partagas', ' 4 d espresso even finish from no partagas robusto serie start steady to wrapper');
 
 INSERT INTO public.users VALUES ('31707ce3-9d7c-4db9-b226-ec549ea1b6b4', 'anna@example.com', 'Anna', 'anna', '\x243261243130246350464e63787a3578575a57653143374436713545754e626c6e78377166715372612f507053326b53396378474d6147546c394a75', '2027-01-08 17:08:33.331138+00', false);
 
@@ -156,6 +172,9 @@ ALTER TABLE ONLY public.schema_migrations
 
 ALTER TABLE ONLY public.sessions
     ADD CONSTRAINT sessions_pkey PRIMARY KEY (id);
+
+ALTER TABLE ONLY public.tasting_keys
+    ADD CONSTRAINT tasting_keys_pkey PRIMARY KEY (user_id, id);
 
 ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_email_unique UNIQUE (email);
@@ -206,3 +225,5 @@ ALTER TABLE ONLY public.photos
 ALTER TABLE ONLY public.sessions
     ADD CONSTRAINT sessions_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.users(id) ON DELETE CASCADE;
 
+ALTER TABLE ONLY public.tasting_keys
+    ADD CONSTRAINT tasting_keys_user_id_fkey FOREIGN KEY (user_id) REFERENCES public.archives(user_id) ON DELETE CASCADE;

@@ -1,2 +1,0 @@
-DROP TABLE tasting_index;
-ALTER TABLE archives DROP COLUMN indexed_revision;
