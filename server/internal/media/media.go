@@ -14,6 +14,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/semaphore"
 )
 
 const (
@@ -41,11 +42,12 @@ func IsValidKey(key string) bool {
 	return keyPattern.MatchString(key)
 }
 
-// Store keeps each photo at <user ID>/<key> in the media directory.
+// Store keeps each photo at <user ID>/<key> in the media directory, and its thumbnail beside it.
 type Store struct {
-	pool *pgxpool.Pool
-	root *os.Root
-	now  func() time.Time
+	pool            *pgxpool.Pool
+	root            *os.Root
+	now             func() time.Time
+	decodeSemaphore *semaphore.Weighted
 }
 
 type photoID struct {
@@ -57,6 +59,10 @@ func (p photoID) path() string {
 	return filepath.Join(p.UserID.String(), p.Key)
 }
 
+func (p photoID) thumbnailPath() string {
+	return filepath.Join(p.UserID.String(), "thumbnail-"+p.Key)
+}
+
 // OpenStore opens directory, creating it if needed. The caller closes the Store.
 func OpenStore(pool *pgxpool.Pool, directory string, now func() time.Time) (*Store, error) {
 	if err := os.MkdirAll(filepath.Join(directory, temporaryDirectory), directoryMode); err != nil {
@@ -66,7 +72,7 @@ func OpenStore(pool *pgxpool.Pool, directory string, now func() time.Time) (*Sto
 	if err != nil {
 		return nil, fmt.Errorf("open MEDIA_DIRECTORY: %w", err)
 	}
-	return &Store{pool: pool, root: root, now: now}, nil
+	return &Store{pool: pool, root: root, now: now, decodeSemaphore: semaphore.NewWeighted(maxConcurrentDecodes)}, nil
 }
 
 // Close releases the media directory.

@@ -91,6 +91,6 @@ func (s *Store) deleteIfUnreferenced(ctx context.Context, photo photoID) error {
 		if err := deletePhotoRow(ctx, tx, photo); err != nil {
 			return err
 		}
-		return s.root.RemoveAll(photo.path())
+		return errors.Join(s.root.RemoveAll(photo.path()), s.root.RemoveAll(photo.thumbnailPath()))
 	})
 }

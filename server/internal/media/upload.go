@@ -38,7 +38,10 @@ func (s *Store) PutPhoto(ctx context.Context, userID uuid.UUID, key string, cont
 			return err
 		}
 		// The rename precedes the commit, so a committed row always has its file.
-		return s.moveFile(temporaryPath, photo.path())
+		if err := s.moveFile(temporaryPath, photo.path()); err != nil {
+			return err
+		}
+		return s.root.RemoveAll(photo.thumbnailPath())
 	})
 }
 

@@ -1,6 +1,7 @@
 package portal_test
 
 import (
+	"image/jpeg"
 	"log/slog"
 	"maps"
 	"net/http"
@@ -72,6 +73,19 @@ func (b *browser) followLink(t *testing.T, from page, selector string) page {
 	path, exists := from.Find(selector).Attr("href")
 	require.True(t, exists, "no link matches %s", selector)
 	return b.openPage(t, path)
+}
+
+func (b *browser) getImageWidth(t *testing.T, from page, selector string) int {
+	t.Helper()
+	imageURL := b.server.URL + from.Find(selector).AttrOr("src", "")
+	request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, imageURL, nil)
+	require.NoError(t, err)
+	response, err := b.server.Client().Do(request)
+	require.NoError(t, err)
+	size, err := jpeg.DecodeConfig(response.Body)
+	require.NoError(t, err)
+	require.NoError(t, response.Body.Close())
+	return size.Width
 }
 
 // submitForm posts the form of a page with its current values, overridden by changes.

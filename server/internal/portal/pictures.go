@@ -3,6 +3,7 @@ package portal
 import (
 	"errors"
 	"net/http"
+	"os"
 	"slices"
 
 	"tercio/server/internal/apigen"
@@ -12,11 +13,24 @@ import (
 // The number of .band-N classes in pictures.css.
 const bandColorCount = 8
 
-func (p *portal) handlePhoto(r *request) (err error) {
+func (p *portal) handlePhoto(r *request) error {
 	file, err := p.backend.Media.OpenPhoto(r.Context(), r.session.User.ID, r.PathValue("key"))
 	if err != nil {
 		return err
 	}
+	return r.servePhotoFile(file)
+}
+
+func (p *portal) handleThumbnail(r *request) error {
+	file, err := p.backend.Media.OpenThumbnail(r.Context(), r.session.User.ID, r.PathValue("key"))
+	if err != nil {
+		return err
+	}
+	return r.servePhotoFile(file)
+}
+
+// servePhotoFile closes file.
+func (r *request) servePhotoFile(file *os.File) (err error) {
 	defer func() { err = errors.Join(err, file.Close()) }()
 	info, err := file.Stat()
 	if err != nil {

@@ -77,6 +77,7 @@ func (p *portal) listRoutes() map[string]handlerFunc {
 		"GET /portal/tastings/{id}/delete":  p.requireSession(p.handleDeleteTastingPage),
 		"POST /portal/tastings/{id}/delete": p.requireSession(p.handleDeleteTasting),
 		"GET /portal/photos/{key}":          p.requireSession(p.handlePhoto),
+		"GET /portal/thumbnails/{key}":      p.requireSession(p.handleThumbnail),
 		"GET /portal/humidor":               p.requireSession(p.handleHumidorPage),
 		"GET /portal/to-try":                p.requireSession(p.handleToTryPage),
 		"GET /portal/account":               p.requireSession(handleAccountPage),

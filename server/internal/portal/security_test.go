@@ -14,12 +14,13 @@ import (
 func TestAnotherUsersDataIsNotFound(t *testing.T) {
 	t.Parallel()
 	fixture, form := openEditForm(t)
-	photoPath := "/portal/photos/" + fixture.StorePhoto(t, fixture.user.ID)
+	photoKey := fixture.StorePhoto(t, fixture.user.ID)
 	other := newSignedOutFixture(t, fixture.Fixture)
 	other.signIn(t, other.user.Email, backendtest.Password)
 
 	for _, route := range []string{
-		"GET " + tastingPath, "GET " + editPath, "GET " + deletePath, "GET " + photoPath,
+		"GET " + tastingPath, "GET " + editPath, "GET " + deletePath,
+		"GET /portal/photos/" + photoKey, "GET /portal/thumbnails/" + photoKey,
 		"POST " + editPath, "POST " + deletePath,
 	} {
 		method, path, _ := strings.Cut(route, " ")

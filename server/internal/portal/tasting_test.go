@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tercio/server/internal/backend/backendtest"
 )
@@ -52,14 +53,15 @@ func TestScoreRingTellsZeroFromUnscored(t *testing.T) {
 	}
 }
 
-func TestTastingShowsItsPhoto(t *testing.T) {
+func TestOnlyTheTastingPageShowsThePhotoAtFullSize(t *testing.T) {
 	t.Parallel()
-	fixture := newSignedInFixture(t)
-	fixture.uploadTasting(t, object{"photoRemoteKey": fixture.StorePhoto(t, fixture.user.ID)})
+	key := backendtest.NewPhotoKey()
+	fixture := newTastingFixture(t, object{"photoRemoteKey": key})
+	require.NoError(t, fixture.Media.PutPhoto(t.Context(), fixture.user.ID, key, backendtest.EncodeJPEG(t, 1600)))
 
-	actual := fixture.openPage(t, fixture.openPage(t, tastingPath).Find("main img").AttrOr("src", ""))
-
-	assert.Equal(t, "image/jpeg", actual.header.Get("Content-Type"))
+	for path, expected := range map[string]int{tastingPath: 1600, "/portal/tastings": 640} {
+		assert.Equal(t, expected, fixture.getImageWidth(t, fixture.openPage(t, path), "main img"), path)
+	}
 }
 
 func TestADrawingReplacesAPhotoThatIsNotUploadedYet(t *testing.T) {

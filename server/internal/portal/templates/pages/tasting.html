@@ -33,11 +33,12 @@
     </div>
     <div class="tasting-side">
       <div class="hero">
-        {{template "tasting-picture" .Tasting}}
-        {{if .Tasting.PhotoRemoteKey}}
-          <a class="chip" href="/portal/photos/{{.Tasting.PhotoRemoteKey}}">{{t "tasting.openPhoto"}}</a>
-        {{else if .HasPhoto}}
-          <p class="caption">{{t "tasting.missingPhoto"}}</p>
+        {{with .Tasting.PhotoRemoteKey}}
+          <div class="picture"><img src="/portal/photos/{{.}}" alt="{{t "tasting.photo"}}"></div>
+          <a class="chip" href="/portal/photos/{{.}}">{{t "tasting.openPhoto"}}</a>
+        {{else}}
+          {{template "tasting-picture" .Tasting}}
+          {{if .HasPhoto}}<p class="caption">{{t "tasting.missingPhoto"}}</p>{{end}}
         {{end}}
       </div>
       {{with .Facts}}

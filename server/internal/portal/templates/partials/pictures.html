@@ -27,7 +27,7 @@
 {{define "tasting-picture"}}
   <div class="picture band-{{getBandIndex .Brand}}" data-shape="{{.Format}}" data-colour="{{with .Colour}}{{.}}{{end}}">
     {{with .PhotoRemoteKey}}
-      <img src="/portal/photos/{{.}}" alt="{{t "tasting.photo"}}" loading="lazy">
+      <img src="/portal/thumbnails/{{.}}" alt="{{t "tasting.photo"}}" loading="lazy">
     {{else}}
       {{template "cigar"}}
     {{end}}
