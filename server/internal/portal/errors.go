@@ -26,7 +26,7 @@ type failure struct {
 }
 
 var expectedFailures = map[error]failure{
-	errPageNotFound:   {http.StatusNotFound, "app.notFound.message"},
+	errPageNotFound:   {http.StatusNotFound, "errors.notFound"},
 	errCrossOrigin:    {http.StatusForbidden, "errors.crossOrigin"},
 	errInvalidForm:    {http.StatusBadRequest, "errors.invalidForm"},
 	errInvalidFields:  {http.StatusUnprocessableEntity, "errors.invalidFields"},
@@ -40,11 +40,11 @@ var expectedFailures = map[error]failure{
 	account.ErrInvalidResetToken:  {http.StatusGone, "errors.invalidResetLink"},
 	account.ErrResetUnavailable:   {http.StatusServiceUnavailable, "errors.resetUnavailable"},
 
-	archive.ErrNotFound:     {http.StatusNotFound, "app.notFound.message"},
+	archive.ErrNotFound:     {http.StatusNotFound, "errors.notFound"},
 	archive.ErrEditConflict: {http.StatusConflict, "errors.editConflict"},
 
-	media.ErrInvalidKey: {http.StatusNotFound, "app.notFound.message"},
-	media.ErrNotFound:   {http.StatusNotFound, "app.notFound.message"},
+	media.ErrInvalidKey: {http.StatusNotFound, "errors.notFound"},
+	media.ErrNotFound:   {http.StatusNotFound, "errors.notFound"},
 }
 
 // reportError returns what to tell the user about err. It logs an unexpected error, and sets

@@ -11,7 +11,7 @@ type navigationLink struct {
 
 func listNavigationLinks(currentPath string) []navigationLink {
 	links := []navigationLink{
-		{Path: journalPath, LabelKey: "app.tabs.journal", Icon: "journal"},
+		{Path: journalPath, LabelKey: "journal.title", Icon: "journal"},
 		{Path: "/portal/humidor", LabelKey: "humidor.tab", Icon: "humidor"},
 		{Path: "/portal/to-try", LabelKey: "toTry.title", Icon: "bookmark"},
 		{Path: "/portal/account", LabelKey: "profile.title", Icon: "account"},

@@ -49,8 +49,7 @@ func (f *Form) addPastDate(name, labelKey string, target *time.Time) {
 func (f *Form) addInteger(name, labelKey string, target **int) *Field {
 	return f.addField(name, labelKey, formatOptional(*target, strconv.Itoa), func(value string) string {
 		if !writeOptionalNumber(name, target, value, strconv.Atoi) {
-			// This message names only the range, so it suits every integer field.
-			return f.formatRangeError(name, "validation.invalidRingGauge")
+			return f.formatRangeError(name, "validation.invalidInteger")
 		}
 		return ""
 	})

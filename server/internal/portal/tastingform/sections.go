@@ -19,7 +19,7 @@ func (f *Form) addCigarFields() {
 	f.requireValue(f.addText("name", "cigar.name", &tasting.Name), "validation.nameRequired")
 	f.requireValue(f.addText("brand", "cigar.brand", &tasting.Brand), "validation.brandRequired")
 	f.addTextSelect("country", "cigar.country", &tasting.Country, f.listCountryOptions())
-	f.addPastDate("tastedOn", "editor.tastedOn", &tasting.TastedOn.Time)
+	f.addPastDate("tastedOn", "edit.tastedOn", &tasting.TastedOn.Time)
 
 	f.addText("vitola", "cigar.vitola", &tasting.Vitola)
 	f.addTextSelect("format", "cigar.format", &tasting.Format, f.listEnumOptions(getSchema("Shape"), "cigar.shapes."))
@@ -27,7 +27,7 @@ func (f *Form) addCigarFields() {
 	addEnumSelect(f, "manufacture", "cigar.manufacture", &tasting.Manufacture,
 		f.listEnumOptions(getSchema("Manufacture"), "cigar.manufactures."))
 	f.addInteger("ringGauge", "cigar.ringGauge", &tasting.RingGauge)
-	f.addLength("lengthMm", "editor.lengthLabels.mm", &tasting.LengthMm)
+	f.addLength("lengthMm", "edit.lengthLabels.mm", &tasting.LengthMm)
 	f.addPrice("priceCents", "cigar.price", &tasting.PriceCents)
 	f.addTextSelect("currency", "common.currency", &tasting.Currency, listCurrencyOptions())
 }
@@ -48,7 +48,7 @@ func (f *Form) addPhaseFields(note *apigen.PhaseNote) {
 		Name:   f.translator.Translate("phases." + phase + ".name"),
 		Prompt: f.translator.Translate("phases." + phase + ".prompt"),
 		Score:  f.addInteger(phase+".score", "journal.sortFields.score", &note.Score),
-		Notes:  f.addText(phase+".notes", "detail.notesGroup", &note.Notes),
+		Notes:  f.addText(phase+".notes", "tasting.notesGroup", &note.Notes),
 	}
 	fields.Score.Options = listRangeOptions(getFieldSchema(fields.Score.Name))
 	if note.Phase != apigen.PhaseNotePhaseAppearance && note.Phase != apigen.PhaseNotePhaseOverall {

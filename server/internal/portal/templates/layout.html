@@ -38,7 +38,7 @@
       {{template "content" .Page}}
     </main>
     <footer class="site-footer container caption">
-      <span>{{t "app.welcome.healthTitle"}}</span>
+      <span>{{t "layout.healthWarning"}}</span>
       <a href="/portal/privacy">{{t "privacy.title"}}</a>
     </footer>
   </body>

@@ -16,9 +16,6 @@ import (
 //go:embed locales
 var localeFiles embed.FS
 
-// "app" holds the messages that the portal shares with the app, under the app's keys.
-var messageFileNames = []string{"app", "portal"}
-
 // Translator produces text in one language.
 type Translator struct {
 	Language locale.Language
@@ -32,11 +29,9 @@ type Translator struct {
 func NewTranslator(code locale.Language) (*Translator, error) {
 	tag := language.Make(string(code))
 	bundle := i18n.NewBundle(tag)
-	for _, name := range messageFileNames {
-		path := fmt.Sprintf("locales/%s.%s.json", name, code)
-		if _, err := bundle.LoadMessageFileFS(localeFiles, path); err != nil {
-			return nil, fmt.Errorf("load %s: %w", path, err)
-		}
+	path := fmt.Sprintf("locales/%s.json", code)
+	if _, err := bundle.LoadMessageFileFS(localeFiles, path); err != nil {
+		return nil, fmt.Errorf("load %s: %w", path, err)
 	}
 	return &Translator{Language: code, tag: tag, localizer: i18n.NewLocalizer(bundle), printer: message.NewPrinter(tag)}, nil
 }

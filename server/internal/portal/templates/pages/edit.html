@@ -64,14 +64,14 @@
 
 {{define "detail-sections"}}
   <section class="card field-grid">
-    <h2 class="field-wide">{{t "editor.cigarGroup"}}</h2>
+    <h2 class="field-wide">{{t "edit.cigarGroup"}}</h2>
     {{template "text-field" .name}}
     {{template "text-field" .brand}}
     {{template "select-field" .country}}
     {{template "date-field" .tastedOn}}
   </section>
   <section class="card field-grid">
-    <h2 class="field-wide">{{t "editor.detailsGroup"}}</h2>
+    <h2 class="field-wide">{{t "edit.detailsGroup"}}</h2>
     {{template "text-field" .vitola}}
     {{template "colour-field" .colour}}
     {{template "select-field" .format}}

@@ -1,5 +1,5 @@
 {{define "title"}}
-  {{- if eq .MessageKey "app.notFound.message"}}{{t "app.notFound.title"}}
+  {{- if eq .MessageKey "errors.notFound"}}{{t "errorPage.notFoundTitle"}}
   {{- else if eq .MessageKey "errors.invalidResetLink"}}{{t "errorPage.invalidResetLinkTitle"}}
   {{- else if eq .MessageKey "errors.resetUnavailable"}}{{t "errorPage.resetUnavailableTitle"}}
   {{- else}}{{t "errorPage.title"}}

@@ -1,11 +1,11 @@
-{{define "title"}}{{t "app.tabs.journal"}}{{end}}
+{{define "title"}}{{t "journal.title"}}{{end}}
 
 {{define "head"}}<link rel="stylesheet" href="{{getStaticPath "css/lists.css"}}">{{end}}
 
 {{define "content"}}
   <header class="page-header">
-    <h1>{{t "app.tabs.journal"}}</h1>
-    {{with .MatchCount}}<p class="secondary">{{t "tastings.count" "count" . "formattedCount" (formatNumber .)}}</p>{{end}}
+    <h1>{{t "journal.title"}}</h1>
+    {{with .MatchCount}}<p class="secondary">{{t "journal.count" "count" . "formattedCount" (formatNumber .)}}</p>{{end}}
   </header>
   {{if or .MatchCount .Query.Search .Query.IsFavouritesOnly}}{{template "toolbar" .Query}}{{end}}
   {{if .MatchCount}}
@@ -29,7 +29,7 @@
       title="{{t "journal.favouritesOnly"}}" {{if .IsFavouritesOnly}}aria-current="true"{{end}}>
       {{template "icon" "heart"}}
     </a>
-    <nav class="chips" aria-label="{{t "tastings.sort"}}">
+    <nav class="chips" aria-label="{{t "journal.sort"}}">
       {{range .ListSortLinks}}
         {{$label := t (printf "journal.sortFields.%s" .Field)}}
         {{if .IsCurrent}}
@@ -70,12 +70,12 @@
   {{else if .IsFavouritesOnly}}
     <span class="icon-tile">{{template "icon" "heart"}}</span>
     <h2>{{t "journal.noFavouritesTitle"}}</h2>
-    <p class="secondary">{{t "tastings.noFavouritesMessage"}}</p>
+    <p class="secondary">{{t "journal.noFavouritesMessage"}}</p>
     <a class="button button-primary" href="/portal/tastings">{{t "journal.showAll"}}</a>
   {{else}}
     <div class="picture">{{template "cigar"}}</div>
-    <h2>{{t "tastings.emptyTitle"}}</h2>
-    <p class="secondary">{{t "tastings.emptyMessage"}}</p>
+    <h2>{{t "journal.emptyTitle"}}</h2>
+    <p class="secondary">{{t "journal.emptyMessage"}}</p>
     <a class="button button-primary" href="/portal/tastings">{{t "layout.reload"}}</a>
   {{end}}
 {{end}}

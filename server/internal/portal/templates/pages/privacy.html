@@ -6,15 +6,15 @@
   <article class="policy">
     <header class="stack">
       <h1>{{t "privacy.title"}}</h1>
-      <p class="prose secondary">{{t "settings.privacy.summary.body"}}</p>
+      <p class="prose secondary">{{t "privacy.summary.body"}}</p>
     </header>
     <div class="stack">
       {{template "policy-section" "privacy.phone."}}
-      {{template "policy-section" "settings.privacy.account."}}
-      {{template "policy-section" "settings.privacy.cloud."}}
+      {{template "policy-section" "privacy.account."}}
+      {{template "policy-section" "privacy.cloud."}}
       {{template "policy-section" "privacy.chat."}}
-      {{template "policy-section" "settings.privacy.catalogue."}}
-      {{template "policy-section" "settings.privacy.crashes."}}
+      {{template "policy-section" "privacy.catalogue."}}
+      {{template "policy-section" "privacy.crashes."}}
       {{template "policy-section" "privacy.cookies."}}
       {{template "policy-section" "privacy.deletion."}}
       <a class="button" href="/portal/account/delete">{{t "deleteAccount.action"}}</a>

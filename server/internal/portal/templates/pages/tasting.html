@@ -7,7 +7,7 @@
 
 {{define "content"}}
   <div class="tasting-actions">
-    <a class="text-link" href="/portal/tastings">{{template "icon" "back"}}{{t "app.tabs.journal"}}</a>
+    <a class="text-link" href="/portal/tastings">{{template "icon" "back"}}{{t "journal.title"}}</a>
     <button id="print" class="button" hidden>{{template "icon" "print"}}<span>{{t "tasting.print"}}</span></button>
     <a class="button" href="/portal/tastings/{{.Tasting.ID}}/delete">
       {{template "icon" "delete"}}<span>{{t "common.delete"}}</span>
@@ -21,12 +21,12 @@
       {{template "tasting-heading" .Tasting}}
       {{with .Tasting.Overall}}<blockquote class="description user-text">{{.}}</blockquote>{{end}}
       <section class="card stack chart-card">
-        <h2 class="label">{{t "detail.chartTitle"}}</h2>
+        <h2 class="label">{{t "tasting.chartTitle"}}</h2>
         {{if .Chart.Points}}
           {{template "phase-chart" .Chart}}
         {{else}}
           <p class="secondary">{{t "tasting.notScored"}}</p>
-          <a class="button" href="/portal/tastings/{{.Tasting.ID}}/edit#sheet">{{t "detail.scoreNow"}}</a>
+          <a class="button" href="/portal/tastings/{{.Tasting.ID}}/edit#sheet">{{t "tasting.scoreNow"}}</a>
         {{end}}
       </section>
       {{with .Notes}}{{template "phase-notes" .}}{{end}}
@@ -58,7 +58,7 @@
       </p>
       <h1>{{.Name}}</h1>
       <p class="secondary">
-        {{formatLongDate .TastedOn.Time}}{{with .Pairing}} · {{t "detail.pairedWith" "pairing" .}}{{end}}
+        {{formatLongDate .TastedOn.Time}}{{with .Pairing}} · {{t "tasting.pairedWith" "pairing" .}}{{end}}
       </p>
     </div>
     {{template "score-ring" .FinalScore}}
@@ -67,7 +67,7 @@
 
 {{define "phase-notes"}}
   <section class="card phase-notes">
-    <h2 class="label">{{t "detail.notesGroup"}}</h2>
+    <h2 class="label">{{t "tasting.notesGroup"}}</h2>
     {{range .}}
       <section class="phase-note">
         <header>
