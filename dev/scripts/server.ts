@@ -54,6 +54,7 @@ export async function startServer(
       PUBLIC_URL: url,
       SMTP_URL: options.smtpPort === null ? '' : `smtp://127.0.0.1:${options.smtpPort}`,
       MAIL_FROM: 'tercio@example.com',
+      SUPPORT_EMAIL: 'support@example.com',
     },
   });
   return { ...server, url };

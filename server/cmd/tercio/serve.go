@@ -72,7 +72,7 @@ func runServer(ctx context.Context, cmd *cli.Command) (err error) {
 }
 
 func newRootHandler(b *backend.Backend, cfg config.Config, logger *slog.Logger) (http.Handler, error) {
-	portalHandler, err := portal.NewHandler(b, cfg.PublicURL, time.Now, logger)
+	portalHandler, err := portal.NewHandler(b, cfg, time.Now, logger)
 	if err != nil {
 		return nil, err
 	}

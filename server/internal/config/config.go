@@ -4,6 +4,7 @@ package config
 import (
 	"errors"
 	"fmt"
+	"net/mail"
 	"net/url"
 	"strings"
 
@@ -26,6 +27,7 @@ type Config struct {
 	PublicURL         string   `env:"PUBLIC_URL"`
 	SMTPURL           string   `env:"SMTP_URL"`
 	MailFrom          string   `env:"MAIL_FROM"`
+	SupportEmail      string   `env:"SUPPORT_EMAIL"`
 	ChatBlocklistFile string   `env:"CHAT_BLOCKLIST_FILE"`
 	TrustedProxies    []string `env:"TRUSTED_PROXIES"`
 }
@@ -55,7 +57,15 @@ func (c Config) validate() error {
 	if c.SMTPURL != "" && (c.PublicURL == "" || c.MailFrom == "") {
 		return errors.New("SMTP_URL requires PUBLIC_URL and MAIL_FROM")
 	}
+	if c.SupportEmail != "" && !isEmailAddress(c.SupportEmail) {
+		return fmt.Errorf("SUPPORT_EMAIL %q is not an e-mail address without a display name", c.SupportEmail)
+	}
 	return nil
+}
+
+func isEmailAddress(text string) bool {
+	parsed, err := mail.ParseAddress(text)
+	return err == nil && parsed.Address == text
 }
 
 func isHTTPURL(text string) bool {

@@ -29,6 +29,7 @@ func TestLoadNamesTheInvalidSetting(t *testing.T) {
 		{"MEDIA_DIRECTORY", ""},
 		{"PUBLIC_URL", "tercio.example"},
 		{"SMTP_URL", "smtp://mail.example"},
+		{"SUPPORT_EMAIL", "Support <support@tercio.example>"},
 	} {
 		t.Run(setting.name+"="+setting.value, func(t *testing.T) {
 			_, err := loadWithSetting(t, setting.name, setting.value)

@@ -37,7 +37,7 @@ type page struct {
 func newBrowser(t *testing.T, fixture *backendtest.Fixture) *browser {
 	t.Helper()
 	logger := slog.New(slog.NewTextHandler(t.Output(), nil))
-	handler, err := portal.NewHandler(fixture.Backend, fixture.Config.PublicURL, fixture.Now, logger)
+	handler, err := portal.NewHandler(fixture.Backend, fixture.Config, fixture.Now, logger)
 	require.NoError(t, err)
 	server := httptest.NewTLSServer(handler)
 	t.Cleanup(server.Close)

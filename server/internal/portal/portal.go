@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"tercio/server/internal/backend"
+	"tercio/server/internal/config"
 	"tercio/server/internal/locale"
 )
 
@@ -22,20 +23,22 @@ const (
 type portal struct {
 	backend          *backend.Backend
 	isPublicURLHTTPS bool
+	supportEmail     string
 	now              func() time.Time
 	logger           *slog.Logger
 	renderers        map[locale.Language]*renderer
 }
 
-// NewHandler returns the handler of / and of every path under /portal/. publicURL may be empty.
-func NewHandler(b *backend.Backend, publicURL string, now func() time.Time, logger *slog.Logger) (http.Handler, error) {
+// NewHandler returns the handler of / and of every path under /portal/.
+func NewHandler(b *backend.Backend, cfg config.Config, now func() time.Time, logger *slog.Logger) (http.Handler, error) {
 	staticPaths, staticVersion, err := scanStaticFiles()
 	if err != nil {
 		return nil, err
 	}
 	p := &portal{
 		backend:          b,
-		isPublicURLHTTPS: strings.HasPrefix(publicURL, "https://"),
+		isPublicURLHTTPS: strings.HasPrefix(cfg.PublicURL, "https://"),
+		supportEmail:     cfg.SupportEmail,
 		now:              now,
 		logger:           logger,
 		renderers:        map[locale.Language]*renderer{},
@@ -62,7 +65,7 @@ func (p *portal) listRoutes() map[string]handlerFunc {
 		"GET /portal/{$}": handleHome,
 		"/portal/":        p.allowSession(handleNotFound),
 
-		"GET /portal/privacy":          p.allowSession(handlePrivacyPage),
+		"GET /portal/privacy":          p.allowSession(p.handlePrivacyPage),
 		"GET /portal/login":            p.allowSession(handleSignInPage),
 		"POST /portal/login":           p.handleSignIn,
 		"POST /portal/logout":          p.allowSession(p.handleSignOut),
@@ -105,6 +108,10 @@ func handleHome(r *request) error {
 	return r.redirect(journalPath)
 }
 
-func handlePrivacyPage(r *request) error {
-	return r.renderPage(http.StatusOK, "privacy", nil)
+type privacyPage struct {
+	SupportEmail string
+}
+
+func (p *portal) handlePrivacyPage(r *request) error {
+	return r.renderPage(http.StatusOK, "privacy", privacyPage{SupportEmail: p.supportEmail})
 }

@@ -7,6 +7,9 @@
     <header class="stack">
       <h1>{{t "privacy.title"}}</h1>
       <p class="prose secondary">{{t "privacy.summary.body"}}</p>
+      {{with .SupportEmail}}
+        <p class="secondary">{{t "privacy.contact"}}<br><a class="text-link" href="mailto:{{.}}">{{.}}</a></p>
+      {{end}}
     </header>
     <div class="stack">
       {{template "policy-section" "privacy.phone."}}
