@@ -12,17 +12,40 @@ import (
 	"tercio/server/internal/database"
 )
 
-// ListItems returns the live items of the user's humidor or To Try list, the latest addition first.
-func (s *Store) ListItems(ctx context.Context, userID uuid.UUID, list apigen.ListItemList) ([]apigen.ListItem, error) {
-	items, err := database.QueryRows(ctx, s.pool, pgx.RowTo[apigen.ListItem], `
-		SELECT body FROM archive_records
-		WHERE user_id = $1 AND kind = $2 AND NOT is_deleted AND body ->> 'list' = $3
-		ORDER BY body ->> 'addedOn' DESC, id`,
-		userID, kindListItem, list)
+// Most lists fit on one page, where the browser's own search reaches every item.
+const itemsPerPage = 96
+
+// ItemPage is one page of the humidor or the To Try list.
+type ItemPage struct {
+	Page
+
+	Items []apigen.ListItem
+	// TotalQuantity covers all pages.
+	TotalQuantity int
+}
+
+// ListItems returns one page of the live items of a list, the latest addition first.
+// A pageNumber out of range selects the nearest page.
+func (s *Store) ListItems(
+	ctx context.Context, userID uuid.UUID, list apigen.ListItemList, pageNumber int,
+) (ItemPage, error) {
+	const fromLiveItems = `
+		FROM archive_records WHERE user_id = $1 AND kind = $2 AND NOT is_deleted AND body ->> 'list' = $3`
+
+	var itemCount, totalQuantity int
+	err := s.pool.QueryRow(ctx, `SELECT count(*), coalesce(sum((body -> 'quantity')::integer), 0)`+fromLiveItems,
+		userID, kindListItem, list).Scan(&itemCount, &totalQuantity)
 	if err != nil {
-		return nil, fmt.Errorf("list items of list=%s user_id=%s: %w", list, userID, err)
+		return ItemPage{}, fmt.Errorf("count items of list=%s user_id=%s: %w", list, userID, err)
 	}
-	return items, nil
+	page, offset := selectPage(itemCount, pageNumber, itemsPerPage)
+	items, err := database.QueryRows(ctx, s.pool, pgx.RowTo[apigen.ListItem],
+		`SELECT body`+fromLiveItems+` ORDER BY body ->> 'addedOn' DESC, id LIMIT $4 OFFSET $5`,
+		userID, kindListItem, list, itemsPerPage, offset)
+	if err != nil {
+		return ItemPage{}, fmt.Errorf("list items of list=%s user_id=%s: %w", list, userID, err)
+	}
+	return ItemPage{Page: page, Items: items, TotalQuantity: totalQuantity}, nil
 }
 
 // GetTasting returns one of the user's live tastings, or ErrNotFound.

@@ -52,12 +52,11 @@ type TastingQuery struct {
 	PageNumber int
 }
 
-// TastingPage is the result of a TastingQuery. Without matches, there is one empty page.
+// TastingPage is the result of a TastingQuery.
 type TastingPage struct {
-	Tastings   []apigen.Tasting
-	MatchCount int
-	PageNumber int
-	PageCount  int
+	Page
+
+	Tastings []apigen.Tasting
 }
 
 // ListTastings searches and sorts by the same rules as the app.
@@ -71,10 +70,8 @@ func (s *Store) ListTastings(ctx context.Context, userID uuid.UUID, query Tastin
 		return TastingPage{}, fmt.Errorf("search tastings of user_id=%s: %w", userID, err)
 	}
 
-	page := TastingPage{MatchCount: len(ids), PageCount: max(1, (len(ids)+tastingsPerPage-1)/tastingsPerPage)}
-	page.PageNumber = min(max(query.PageNumber, 1), page.PageCount)
-	offset := (page.PageNumber - 1) * tastingsPerPage
-	page.Tastings, err = database.QueryRows(ctx, s.pool, pgx.RowTo[apigen.Tasting], `
+	page, offset := selectPage(len(ids), query.PageNumber, tastingsPerPage)
+	tastings, err := database.QueryRows(ctx, s.pool, pgx.RowTo[apigen.Tasting], `
 		SELECT body FROM archive_records
 		WHERE user_id = $1 AND kind = $2 AND id = ANY ($3) AND NOT is_deleted
 		ORDER BY array_position($3, id)`,
@@ -82,7 +79,7 @@ func (s *Store) ListTastings(ctx context.Context, userID uuid.UUID, query Tastin
 	if err != nil {
 		return TastingPage{}, fmt.Errorf("read tastings of user_id=%s: %w", userID, err)
 	}
-	return page, nil
+	return TastingPage{Page: page, Tastings: tastings}, nil
 }
 
 func (q TastingQuery) formatOrder() string {

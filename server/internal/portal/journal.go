@@ -13,7 +13,8 @@ import (
 type journalPage struct {
 	archive.TastingPage
 
-	Query journalQuery
+	Query      journalQuery
+	Pagination pagination
 }
 
 // journalQuery is the state of the journal that its URL holds. Its methods give the page's links.
@@ -34,7 +35,11 @@ func (p *portal) handleJournalPage(r *request) error {
 	if page.Tastings, err = p.omitMissingPhotos(r, page.Tastings...); err != nil {
 		return err
 	}
-	return r.renderPage(http.StatusOK, "journal", journalPage{TastingPage: page, Query: journalQuery(query)})
+	return r.renderPage(http.StatusOK, "journal", journalPage{
+		TastingPage: page,
+		Query:       journalQuery(query),
+		Pagination:  newPagination(page.Page, journalQuery(query).formatPath),
+	})
 }
 
 // parseTastingQuery uses the default of each parameter that is missing or invalid.
@@ -44,12 +49,10 @@ func parseTastingQuery(parameters url.Values) archive.TastingQuery {
 		IsFavouritesOnly: parameters.Get("favourites") == "true",
 		SortField:        archive.SortByDate,
 		IsAscending:      parameters.Get("direction") == "ascending",
+		PageNumber:       parsePageNumber(parameters),
 	}
 	if field := archive.SortField(parameters.Get("sort")); slices.Contains(archive.SortFields, field) {
 		query.SortField = field
-	}
-	if pageNumber, err := strconv.Atoi(parameters.Get("page")); err == nil {
-		query.PageNumber = pageNumber
 	}
 	return query
 }

@@ -35,3 +35,19 @@ func TestHumidorAddsUpTheQuantities(t *testing.T) {
 
 	assert.Equal(t, "12 cigars", fixture.openPage(t, "/portal/humidor").getText(".page-header p"))
 }
+
+func TestALongListContinuesOnTheNextPage(t *testing.T) {
+	t.Parallel()
+	fixture := newSignedInFixture(t)
+	for list, path := range map[string]string{"humidor": "/portal/humidor", "toTry": "/portal/to-try"} {
+		items := []object{backendtest.BuildListItem(object{"list": list, "label": "Oldest", "addedOn": "2020-01-01"})}
+		for range 96 {
+			items = append(items, backendtest.BuildListItem(object{"list": list}))
+		}
+		fixture.StoreListItems(t, fixture.user.ID, items...)
+
+		actual := fixture.followLink(t, fixture.openPage(t, path), "[rel=next]")
+
+		assert.Equal(t, []string{"Oldest"}, actual.listTexts(entryNames), path)
+	}
+}

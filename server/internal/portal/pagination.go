@@ -1,5 +1,18 @@
 package portal
 
+import (
+	"net/url"
+	"strconv"
+
+	"tercio/server/internal/archive"
+)
+
+type pagination struct {
+	Links []pageLink
+	// PreviousPath is empty on the first page, and NextPath on the last.
+	PreviousPath, NextPath string
+}
+
 type pageLink struct {
 	Number    int
 	Path      string
@@ -8,30 +21,36 @@ type pageLink struct {
 	IsAfterGap bool
 }
 
-// ListPageLinks links the first page, the last page, and the current page with its neighbours.
-func (p journalPage) ListPageLinks() []pageLink {
-	var links []pageLink
+// parsePageNumber returns 1 for a missing or invalid parameter.
+func parsePageNumber(parameters url.Values) int {
+	pageNumber, err := strconv.Atoi(parameters.Get("page"))
+	if err != nil {
+		return 1
+	}
+	return pageNumber
+}
+
+// newPagination links the first page, the last page, and the current page with its neighbours.
+func newPagination(current archive.Page, formatPath func(pageNumber int) string) pagination {
+	var result pagination
+	if current.PageNumber > 1 {
+		result.PreviousPath = formatPath(current.PageNumber - 1)
+	}
+	if current.PageNumber < current.PageCount {
+		result.NextPath = formatPath(current.PageNumber + 1)
+	}
 	previousNumber := 0
-	for _, number := range []int{1, p.PageNumber - 1, p.PageNumber, p.PageNumber + 1, p.PageCount} {
-		if number <= previousNumber || number > p.PageCount {
+	for _, number := range []int{1, current.PageNumber - 1, current.PageNumber, current.PageNumber + 1, current.PageCount} {
+		if number <= previousNumber || number > current.PageCount {
 			continue
 		}
-		links = append(links, pageLink{
+		result.Links = append(result.Links, pageLink{
 			Number:     number,
-			Path:       p.Query.formatPath(number),
-			IsCurrent:  number == p.PageNumber,
+			Path:       formatPath(number),
+			IsCurrent:  number == current.PageNumber,
 			IsAfterGap: number > previousNumber+1,
 		})
 		previousNumber = number
 	}
-	return links
-}
-
-// FormatRelativePagePath returns the path of the page at offset from this one, or "" if there is none.
-func (p journalPage) FormatRelativePagePath(offset int) string {
-	number := p.PageNumber + offset
-	if number < 1 || number > p.PageCount {
-		return ""
-	}
-	return p.Query.formatPath(number)
+	return result
 }

@@ -6,11 +6,12 @@
   <header class="page-header">
     <h1>{{t "humidor.title"}}</h1>
     {{if .Items}}
-      <p class="secondary">{{t "humidor.cigarCount" "count" .CigarCount "formattedCount" (formatNumber .CigarCount)}}</p>
+      <p class="secondary">{{t "humidor.cigarCount" "count" .TotalQuantity "formattedCount" (formatNumber .TotalQuantity)}}</p>
     {{end}}
   </header>
-  {{with .Items}}
-    <ul class="entries">{{range .}}{{template "list-item-card" .}}{{end}}</ul>
+  {{if .Items}}
+    <ul class="entries">{{range .Items}}{{template "list-item-card" .}}{{end}}</ul>
+    {{if gt .PageCount 1}}{{template "pagination" .Pagination}}{{end}}
     <p class="caption">{{t "listItems.readOnly"}}</p>
   {{else}}
     <section class="empty-state">

@@ -12,7 +12,7 @@
     <ul class="entries gallery">
       {{range .Tastings}}<li>{{template "tasting-card" .}}</li>{{end}}
     </ul>
-    {{if gt .PageCount 1}}{{template "pagination" .}}{{end}}
+    {{if gt .PageCount 1}}{{template "pagination" .Pagination}}{{end}}
   {{else}}
     <section class="empty-state">{{template "empty-journal" .Query}}</section>
   {{end}}
@@ -43,22 +43,6 @@
       {{end}}
     </nav>
   </div>
-{{end}}
-
-{{define "pagination"}}
-  <nav class="chips pagination" aria-label="{{t "pagination.title"}}">
-    {{with .FormatRelativePagePath -1}}
-      <a class="chip" rel="prev" href="{{.}}">{{template "icon" "back"}}{{t "pagination.previous"}}</a>
-    {{end}}
-    {{range .ListPageLinks}}
-      {{if .IsAfterGap}}<span class="secondary">…</span>{{end}}
-      <a class="chip" href="{{.Path}}" aria-label="{{t "pagination.page" "number" .Number}}"
-        {{if .IsCurrent}}aria-current="page"{{end}}>{{.Number}}</a>
-    {{end}}
-    {{with .FormatRelativePagePath 1}}
-      <a class="chip" rel="next" href="{{.}}">{{t "pagination.next"}}{{template "icon" "forward"}}</a>
-    {{end}}
-  </nav>
 {{end}}
 
 {{define "empty-journal"}}

@@ -4,8 +4,9 @@
 
 {{define "content"}}
   <header class="page-header"><h1>{{t "toTry.title"}}</h1></header>
-  {{with .}}
-    <ul class="entries">{{range .}}{{template "list-item-card" .}}{{end}}</ul>
+  {{if .Items}}
+    <ul class="entries">{{range .Items}}{{template "list-item-card" .}}{{end}}</ul>
+    {{if gt .PageCount 1}}{{template "pagination" .Pagination}}{{end}}
     <p class="caption">{{t "listItems.readOnly"}}</p>
   {{else}}
     <section class="empty-state">
