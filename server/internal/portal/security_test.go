@@ -3,6 +3,7 @@ package portal_test
 import (
 	"net/http"
 	"net/url"
+	"runtime"
 	"strings"
 	"testing"
 
@@ -67,6 +68,19 @@ func TestOversizedFormIsRefused(t *testing.T) {
 	actual := fixture.submitForm(t, form, url.Values{"overall": {strings.Repeat("a", 2<<20)}})
 
 	assert.Equal(t, http.StatusRequestEntityTooLarge, actual.status)
+}
+
+// Not parallel, because it measures the allocations of the whole process.
+func TestFormWithALongListOfFlavoursAllocatesLittle(t *testing.T) {
+	visitor := newBrowser(t, backendtest.New(t))
+	form := url.Values{"first.flavours": {strings.Repeat(",", 600_000)}}
+	var before, after runtime.MemStats
+
+	runtime.ReadMemStats(&before)
+	visitor.sendRequest(t, http.MethodPost, editPath, form)
+	runtime.ReadMemStats(&after)
+
+	assert.Less(t, after.TotalAlloc-before.TotalAlloc, uint64(100<<20))
 }
 
 func TestPagesHaveSecurityHeaders(t *testing.T) {

@@ -37,7 +37,8 @@ type Field struct {
 
 // HasValue reports whether the checkbox with value is checked.
 func (f *Field) HasValue(value string) bool {
-	return slices.Contains(splitValues(f.Value), value)
+	// Value is unvalidated input of any length, so it is not split once for every checkbox.
+	return strings.Contains(valueSeparator+f.Value+valueSeparator, valueSeparator+value+valueSeparator)
 }
 
 // ListSelectOptions adds the current value to Options if they lack it, so that a select keeps a
