@@ -71,7 +71,7 @@ func TestPollingReaderGetsEachMessageOf50ConcurrentSendersOnceInOrder(t *testing
 		senders[index] = newSignedInClient(t, fixture)
 	}
 	// On its own replica, the reader does not queue behind the senders for a database connection.
-	reader := newSignedInClient(t, fixture).onNewReplica(t, fixture)
+	reader := newSignedInClient(t, fixture).withNewReplica(t, fixture)
 	page := reader.getChatPage(t, "")
 
 	statuses := make(chan int, senderCount)

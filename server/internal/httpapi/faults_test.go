@@ -11,8 +11,8 @@ import (
 	"tercio/server/internal/backend/backendtest"
 )
 
-// onNewReplica returns the same client on a backend that shares only the database and the media directory.
-func (c client) onNewReplica(t *testing.T, fixture *backendtest.Fixture) client {
+// withNewReplica returns the same client on a backend that shares only the database and the media directory.
+func (c client) withNewReplica(t *testing.T, fixture *backendtest.Fixture) client {
 	t.Helper()
 	c.handler = newClient(t, backendtest.OpenBackend(t, fixture.Config, fixture.Now)).handler
 	return c
@@ -33,7 +33,7 @@ func TestSyncCompletesWithRequestsAlternatingBetweenReplicas(t *testing.T) {
 	t.Parallel()
 	fixture, key, photo := backendtest.New(t), backendtest.NewPhotoKey(), backendtest.EncodeJPEG(t, 8)
 	first := newSignedInClient(t, fixture)
-	second := first.onNewReplica(t, fixture)
+	second := first.withNewReplica(t, fixture)
 	changes := buildChanges(backendtest.BuildTasting(object{"name": "Shared", "photoRemoteKey": key}))
 
 	second.withHeader("If-Match", first.getETag(t)).send(t, "PUT /archive", changes)

@@ -17,6 +17,7 @@ func TestPrivatePagesRequireASession(t *testing.T) {
 	fixture := newSignedOutFixture(t, backendtest.New(t))
 	for _, path := range []string{
 		"/portal/tastings", tastingPath, editPath, deletePath, "/portal/photos/" + backendtest.NewPhotoKey(),
+		"/portal/thumbnails/" + backendtest.NewPhotoKey(),
 		"/portal/humidor", "/portal/to-try", "/portal/account", "/portal/account/delete",
 	} {
 		assert.Equal(t, "/portal/login?next="+url.QueryEscape(path), fixture.openPage(t, path).uri)
