@@ -40,6 +40,10 @@ main > * {
   padding: clamp(20px, 4vw, 56px);
 }
 
+.welcome-body p {
+  text-wrap: balance;
+}
+
 .welcome-body h1 {
   margin-bottom: -8px;
   font-size: clamp(1.625rem, 3vw, 2rem);
