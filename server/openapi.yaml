@@ -601,7 +601,18 @@ components:
     Catalogue:
       type: object
       required:
-        [formatVersion, version, countries, brands, cigars, articles, figures, italyPrices, vitolas, best2015]
+        [
+          formatVersion,
+          version,
+          countries,
+          brands,
+          cigars,
+          articles,
+          figures,
+          italyPrices,
+          vitolas,
+          best2015,
+        ]
       properties:
         formatVersion: { type: integer, enum: [1] }
         version: { type: integer, minimum: 1 }
@@ -685,7 +696,8 @@ components:
       required: [id, section, free, title, summary, body]
       properties:
         id: { type: string }
-        section: { type: string, enum: [guide, tuscan, humidor, pairings, classification, best2015] }
+        section:
+          { type: string, enum: [guide, tuscan, humidor, pairings, classification, best2015] }
         free: { type: boolean }
         title: { $ref: '#/components/schemas/LocalizedText' }
         summary: { $ref: '#/components/schemas/LocalizedText' }
