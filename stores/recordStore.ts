@@ -33,6 +33,7 @@ export interface RecordStore<Item> extends ReadonlyStore<RecordCounts> {
   getPendingRecords: () => Item[];
   /** Whether a stored value with this id failed to load. `writeRecords` skips such a record. */
   isUnreadable: (id: string) => boolean;
+  getUnreadableIds: () => string[];
   /** Calls `listener` for each record loaded or written. Returns the function that unsubscribes. */
   subscribeToChanges: (listener: ChangeListener<Item>) => () => void;
   /**
@@ -117,6 +118,7 @@ export function createRecordStore<Item extends SyncedRecord>(
     getLiveRecords: () => (liveRecordsSnapshot ??= [...liveRecords.values()]),
     getPendingRecords: () => [...pendingRecords.values()],
     isUnreadable: (id) => unreadableIds.has(id),
+    getUnreadableIds: () => [...unreadableIds],
     subscribeToChanges(listener) {
       changeListeners.add(listener);
       return () => changeListeners.delete(listener);

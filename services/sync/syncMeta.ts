@@ -9,6 +9,8 @@ export const syncMetaSchema = z.object({
   remoteEtag: z.string().nullable(),
   /** Records before `cursor` whose server copy this phone could not store. */
   skippedIds: z.array(z.string()),
+  /** Records that the last run could neither upload nor update, because they had failed to load. */
+  unreadableIds: z.array(z.string()),
 });
 
 export type SyncMeta = z.infer<typeof syncMetaSchema>;
@@ -18,7 +20,12 @@ export type DownloadPosition = Pick<SyncMeta, 'cursor' | 'remoteEtag' | 'skipped
 
 export const START_POSITION: DownloadPosition = { cursor: null, remoteEtag: null, skippedIds: [] };
 
-export const INITIAL_SYNC_META: SyncMeta = { ...START_POSITION, userId: null, lastSyncAt: null };
+export const INITIAL_SYNC_META: SyncMeta = {
+  ...START_POSITION,
+  userId: null,
+  lastSyncAt: null,
+  unreadableIds: [],
+};
 
 export function needsConsent(meta: SyncMeta, signedInUserId: string): boolean {
   return meta.userId !== null && meta.userId !== signedInUserId;

@@ -5,7 +5,7 @@ import type { SyncOperation } from '@/services/sync/syncResult';
 import { downloadPhotos } from './downloadPhotos';
 import { downloadPages, downloadRecords } from './downloadRecords';
 import type { SyncRun } from './syncRun';
-import { countPendingRecords, resetSyncState } from './syncStates';
+import { countPendingRecords, resetIfRecordsRecovered, resetSyncState } from './syncStates';
 import { uploadPhotos } from './uploadPhotos';
 import { uploadRecords } from './uploadRecords';
 
@@ -41,6 +41,7 @@ export async function runOperation(
   userId: string,
 ): Promise<void> {
   const { network, clock } = run.services;
+  await resetIfRecordsRecovered(run);
   if (run.meta.getState().userId !== userId) {
     await resetSyncState(run);
     await run.meta.update(() => ({ userId, lastSyncAt: null }));

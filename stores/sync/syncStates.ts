@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, difference, isEqual } from 'es-toolkit';
 
 import type { SyncedRecord } from '@/services/records/syncedRecord';
 import { START_POSITION } from '@/services/sync/syncMeta';
@@ -51,4 +51,15 @@ export async function resetSyncState({ tastings, listItems, meta }: LocalArchive
   await markDirty(tastings, tastings.getAllRecords().filter(isSynced));
   await markDirty(listItems, listItems.getAllRecords().filter(isSynced));
   await meta.update(() => START_POSITION);
+}
+
+/** A record that loads again may have missed a download, a server restore or a change of account. */
+export async function resetIfRecordsRecovered(archive: LocalArchive): Promise<void> {
+  const { tastings, listItems, meta } = archive;
+  const previousIds = meta.getState().unreadableIds;
+  const unreadableIds = [...tastings.getUnreadableIds(), ...listItems.getUnreadableIds()];
+  if (isEqual(previousIds, unreadableIds)) return;
+  const recoveredIds = difference(previousIds, unreadableIds);
+  if (recoveredIds.length > 0) await resetSyncState(archive);
+  await meta.update(() => ({ unreadableIds }));
 }

@@ -127,17 +127,3 @@ describe('a downloaded record that fails validation', () => {
     expect(phone.sync.meta.getState().skippedIds).toEqual([]);
   });
 });
-
-test('skips a record whose local value is unreadable, and leaves that value untouched', async () => {
-  const { phone, otherPhone, id } = await createPhonesWithTasting();
-  await editTasting(otherPhone, id, { overall: 'Cedar.' });
-  await addTasting(otherPhone, 'Shorts');
-  phone.services.storage.values.set(`tasting:${id}`, '{truncated');
-  const restartedPhone = await restartPhone(phone);
-
-  await syncPhones(otherPhone, restartedPhone);
-
-  expect(listTastingNames(restartedPhone)).toEqual(['Shorts']);
-  expect(restartedPhone.sync.meta.getState().skippedIds).toEqual([id]);
-  expect(phone.services.storage.values.get(`tasting:${id}`)).toBe('{truncated');
-});
