@@ -1,11 +1,16 @@
 import { NetworkError } from '@/services/api/errors';
-import { START_POSITION } from '@/services/sync/syncMeta';
+import { needsConsent, START_POSITION } from '@/services/sync/syncMeta';
 import type { SyncOperation } from '@/services/sync/syncResult';
 
 import { downloadPhotos } from './downloadPhotos';
 import { downloadPages, downloadRecords } from './downloadRecords';
 import type { SyncRun } from './syncRun';
-import { countPendingRecords, resetIfRecordsRecovered, resetSyncState } from './syncStates';
+import {
+  countPendingRecords,
+  discardTombstones,
+  resetIfRecordsRecovered,
+  resetSyncState,
+} from './syncStates';
 import { uploadPhotos } from './uploadPhotos';
 import { uploadRecords } from './uploadRecords';
 
@@ -34,6 +39,16 @@ async function runDownload(run: SyncRun): Promise<void> {
 
 const OPERATIONS = { syncNow: runSync, upload: runUpload, download: runDownload };
 
+async function assignRecords(run: SyncRun, userId: string): Promise<void> {
+  await resetSyncState(run);
+  // Both accounts can hold a record with the same id, and a delete applies only to its own.
+  if (needsConsent(run.meta.getState(), userId)) {
+    await discardTombstones(run.tastings);
+    await discardTombstones(run.listItems);
+  }
+  await run.meta.update(() => ({ userId, lastSyncAt: null }));
+}
+
 /** Assigns this phone's records to `userId` if they are not yet theirs, then runs `operation`. */
 export async function runOperation(
   run: SyncRun,
@@ -42,10 +57,7 @@ export async function runOperation(
 ): Promise<void> {
   const { network, clock } = run.services;
   await resetIfRecordsRecovered(run);
-  if (run.meta.getState().userId !== userId) {
-    await resetSyncState(run);
-    await run.meta.update(() => ({ userId, lastSyncAt: null }));
-  }
+  if (run.meta.getState().userId !== userId) await assignRecords(run, userId);
   if (!(await network.isOnline())) throw new NetworkError('network monitor reports no connection');
 
   await OPERATIONS[operation](run);

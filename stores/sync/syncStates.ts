@@ -8,6 +8,7 @@ import type { LocalArchive, RecordStores, SyncRun } from './syncRun';
 
 // Bounds the size of one native write, and the time for which it blocks a user's save.
 const WRITE_BATCH_SIZE = 500;
+const EARLIEST_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 
 export function countPendingRecords({ tastings, listItems }: RecordStores): number {
   return tastings.getState().pendingCount + listItems.getState().pendingCount;
@@ -40,6 +41,18 @@ export async function markDirty<Item extends SyncedRecord>(
       batch.map((record) => ({ ...(store.getRecord(record.id) ?? record), syncState: 'dirty' })),
     );
   }
+}
+
+/** Backdates them: they are not uploaded, lose every merge and expire at the next launch. */
+export function discardTombstones<Item extends SyncedRecord>(
+  store: RecordStore<Item>,
+): Promise<void> {
+  return store.writeRecords(() =>
+    store
+      .getAllRecords()
+      .filter((record) => record.deleted)
+      .map((record) => ({ ...record, updatedAt: EARLIEST_TIMESTAMP, syncState: 'synced' })),
+  );
 }
 
 function isSynced(record: SyncedRecord): boolean {

@@ -1,3 +1,4 @@
+import { buildListItem } from '@/__tests__/support/builders';
 import {
   dropResponse,
   interceptRequests,
@@ -9,6 +10,7 @@ import {
   createPhones,
   createPhonesWithTasting,
   fetchServerArchive,
+  getLocalArchive,
   listTastingNames,
   restartPhone,
   switchAccount,
@@ -66,6 +68,35 @@ test.each(['syncNow', 'upload', 'download'] as const)(
     expect(await sync[operation]()).toMatchObject({ status: 'needsConsent' });
   },
 );
+
+test('consent sends no deleted entry to the new account', async () => {
+  const { phone, id } = await createPhonesWithTasting();
+  await phone.tastings.deleteTasting(id);
+  await switchAccount(phone);
+
+  await phone.sync.syncWithConsent();
+
+  expect((await fetchServerArchive(phone)).tastings).toEqual([]);
+});
+
+test('what was deleted under a second account stays in the first', async () => {
+  const { phone, otherPhone, id } = await createPhonesWithTasting();
+  const item = buildListItem();
+  await phone.listItems.writeRecords(() => [item]);
+  await syncPhones(phone);
+  await switchAccount(phone);
+  await phone.sync.syncWithConsent();
+  await phone.tastings.deleteTasting(id);
+  await phone.listItems.deleteItem(item.id);
+  await phone.session.signOut();
+  await phone.session.signIn(phone.account);
+
+  await phone.sync.syncWithConsent();
+
+  const expected = { tastings: [{ deleted: false }], listItems: [{ deleted: false }] };
+  expect(await fetchServerArchive(otherPhone)).toMatchObject(expected);
+  expect(getLocalArchive(phone)).toMatchObject(expected);
+});
 
 test('a first sync that fails still ties the records to its account', async () => {
   const [phone] = await createPhones(1);
