@@ -55,6 +55,8 @@ export function createSessionStore(services: Services): SessionStore {
   }
 
   async function startSession(userSession: UserSession): Promise<void> {
+    // Cleared first, so that an interruption cannot pair this token with a previous user.
+    await storedUser.update(() => ({ user: null }));
     await tokenStorage.writeToken(userSession.token);
     await storedUser.update(() => ({ user: userSession.user }));
     activateSession(userSession);
@@ -72,7 +74,9 @@ export function createSessionStore(services: Services): SessionStore {
     // iOS keeps the keychain across a reinstall, so a token without its user is stale.
     if (!user) return tokenStorage.clearToken();
     const token = await tokenStorage.readToken();
-    if (token) activateSession({ token, user });
+    // A backup restores the user but not the token.
+    if (!token) return endSession({ hasExpired: true });
+    activateSession({ token, user });
   }
 
   return {

@@ -1,10 +1,14 @@
 import { createFakeServices } from '@/dev/fakes/fakeServices';
+import { createFakeStorage } from '@/dev/fakes/fakeStorage';
+import { createFakeTokenStorage } from '@/dev/fakes/fakeTokenStorage';
 
 import { buildAccount } from '../../support/builders';
 import { launchStores, seedStores } from '../../support/seedStores';
 
 async function createSignedInPhone() {
-  const services = createFakeServices();
+  // As on a phone, the keychain accepts writes while the storage is full.
+  const tokenStorage = createFakeTokenStorage(createFakeStorage());
+  const services = { ...createFakeServices(), tokenStorage };
   const account = buildAccount();
   const { session } = await seedStores(services, { account });
   const getSessionAfterRestart = async () =>
@@ -74,4 +78,23 @@ test('signing out works when the keychain fails', async () => {
   await session.signOut();
 
   expect(await getSessionAfterRestart()).toBeNull();
+});
+
+test('a failed sign-in does not pair its token with the previous user', async () => {
+  const { services, session, getSessionAfterRestart } = await createSignedInPhone();
+  services.storage.isFull = true;
+  await session.signOut();
+
+  await expect(session.signUp(buildAccount())).rejects.toThrow('full');
+
+  expect(await getSessionAfterRestart()).toBeNull();
+});
+
+test('a phone restored from a backup, which has no token, shows its session as expired', async () => {
+  const { services } = await createSignedInPhone();
+  await services.tokenStorage.clearToken();
+
+  const { session } = await launchStores(services);
+
+  expect(session.getState()).toEqual({ session: null, hasExpired: true });
 });
