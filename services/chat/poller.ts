@@ -7,7 +7,7 @@ interface Poller {
   /** Polls at once, then at intervals. */
   startPolling: () => void;
   stopPolling: () => void;
-  /** Skips the current wait. Does nothing while stopped or during a poll. */
+  /** Skips the current wait, or the backoff if the pending poll fails. Does nothing while stopped. */
   pollNow: () => void;
 }
 
@@ -15,6 +15,8 @@ interface Poller {
 export function createPoller(poll: () => Promise<PollOutcome>): Poller {
   let isStarted = false;
   let isPollPending = false;
+  // The pending poll began before a reconnect or a resume, so its failure is out of date.
+  let shouldSkipBackoff = false;
   let failureCount = 0;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -22,10 +24,12 @@ export function createPoller(poll: () => Promise<PollOutcome>): Poller {
     isPollPending = false;
     failureCount = outcome === 'failed' ? failureCount + 1 : 0;
     const intervalMs = Math.min(POLL_INTERVAL_MS * 2 ** failureCount, MAX_BACKOFF_MS);
-    if (isStarted) timer = setTimeout(pollNow, outcome === 'hasMore' ? 0 : intervalMs);
+    const isImmediate = outcome === 'hasMore' || (outcome === 'failed' && shouldSkipBackoff);
+    if (isStarted) timer = setTimeout(pollNow, isImmediate ? 0 : intervalMs);
   }
 
   function pollNow(): void {
+    shouldSkipBackoff = isPollPending;
     if (!isStarted || isPollPending) return;
     clearTimeout(timer);
     isPollPending = true;

@@ -70,6 +70,15 @@ test('pollNow replaces the scheduled poll', async () => {
   expect(startTimes).toEqual([0, 1, 4, 7]);
 });
 
+test('a poll that began before pollNow and fails is repeated without backoff', async () => {
+  const { poller, startTimes } = startPoller({ outcomes: ['failed', 'failed'], durationMs: 1000 });
+
+  poller.pollNow();
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(startTimes).toEqual([0, 1]);
+});
+
 test.each([
   ['between polls', 0],
   ['during a poll', 2000],
