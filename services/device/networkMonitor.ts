@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import * as Network from 'expo-network';
 
 /** A hint only: a connected phone may still fail to reach the server. */
@@ -15,7 +16,13 @@ export const networkMonitor: NetworkMonitor = {
   isOnline: async () => isConnected(await Network.getNetworkStateAsync()),
 
   subscribe(listener) {
-    const subscription = Network.addNetworkStateListener((state) => listener(isConnected(state)));
+    let previousState: Network.NetworkState | undefined;
+    const subscription = Network.addNetworkStateListener((state) => {
+      // Android repeats the state whenever the signal strength or the bandwidth estimate changes.
+      if (isEqual(state, previousState)) return;
+      previousState = state;
+      listener(isConnected(state));
+    });
     return () => subscription.remove();
   },
 };
