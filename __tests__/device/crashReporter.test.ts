@@ -1,3 +1,5 @@
+import Bugsnag from '@bugsnag/expo';
+
 import { createFakeServices } from '@/dev/fakes/fakeServices';
 import { createCrashReporter, type CrashReporter } from '@/services/device/crashReporter';
 
@@ -8,6 +10,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+const API_KEY = '0123456789abcdef0123456789abcdef';
 const NOTE = 'Cedar and cocoa';
 
 // Bugsnag itself is real. It captures `fetch` when it starts, so no report leaves the process.
@@ -18,7 +21,7 @@ beforeAll(() => {
   Object.assign(globalThis, { fetch: fetchMock });
   for (const level of ['debug', 'info', 'warn'] as const)
     jest.spyOn(console, level).mockImplementation();
-  crashReporter = createCrashReporter('0123456789abcdef0123456789abcdef');
+  crashReporter = createCrashReporter(API_KEY);
 });
 
 beforeEach(() => {
@@ -107,4 +110,12 @@ test('the report of an unreadable tasting names its key and omits its content', 
 
   expect(actual).toContain(`malformed JSON for key tasting:${tasting.id}`);
   expect(actual).not.toMatch(/Cedar|Partagás|Serie D/);
+});
+
+test('a failure to start Bugsnag does not stop the launch', () => {
+  jest.spyOn(Bugsnag, 'start').mockImplementationOnce(() => {
+    throw new Error('keychain is locked');
+  });
+
+  expect(() => createCrashReporter(API_KEY)).not.toThrow();
 });

@@ -9,6 +9,8 @@ export interface CrashReporter {
   setUserId: (userId: string | null) => void;
 }
 
+const DISABLED_REPORTER: CrashReporter = { reportError: noop, setUserId: noop };
+
 // Bugsnag copies a thrown value or a `cause` that is not an Error into these metadata sections.
 const THROWN_VALUE_SECTIONS = [
   'error cause',
@@ -28,10 +30,7 @@ function removeUserContent(event: Event): void {
   }
 }
 
-/** Without `apiKey`, nothing is reported. */
-export function createCrashReporter(apiKey: string | undefined): CrashReporter {
-  if (!apiKey) return { reportError: noop, setUserId: noop };
-
+function startBugsnag(apiKey: string): CrashReporter {
   // Bugsnag uses NetInfo, which by default polls a Google address on iOS.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   Bugsnag.start({
@@ -48,4 +47,15 @@ export function createCrashReporter(apiKey: string | undefined): CrashReporter {
       Bugsnag.notify(error instanceof Error ? error : new Error('thrown value is not an Error')),
     setUserId: (userId) => Bugsnag.setUser(userId ?? undefined),
   };
+}
+
+/** Without `apiKey`, nothing is reported. */
+export function createCrashReporter(apiKey: string | undefined): CrashReporter {
+  if (!apiKey) return DISABLED_REPORTER;
+  try {
+    return startBugsnag(apiKey);
+  } catch {
+    // Bugsnag reads the keychain as it starts, and the journal must open even if that fails.
+    return DISABLED_REPORTER;
+  }
 }
