@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SyncPausedNotice } from '@/components/cloud/SyncPausedNotice';
 import { ExportCsvRow } from '@/components/sharing/ExportCsvRow';
 import { Group } from '@/components/ui/Group';
 import { Screen } from '@/components/ui/screen/Screen';
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('settings.title')}>
       <ScrollBody>
+        <SyncPausedNotice />
         <AccountGroup />
         <PremiumGroup />
         <PreferencesGroup />
