@@ -2,7 +2,7 @@ const moduleNameMapper = { '^@/(.*)$': '<rootDir>/$1' };
 
 // These packages ship untranspiled source or ES modules only.
 const transformIgnorePatterns = [
-  '/node_modules/(?!(@?react-native|@?expo|standard-navigation|@shopify/flash-list|marked))',
+  '/node_modules/(?!(@?react-native|@?expo|standard-navigation|marked))',
 ];
 
 function createNodeProject(name) {

@@ -27,17 +27,6 @@ jest.mock('expo-haptics', () => ({
 // The real component loads its font asynchronously, outside `act`.
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'MaterialIcon');
 
-// FlashList's own jestSetup replaces the list with an export that no longer exists.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const measureViewport = () => ({ x: 0, y: 0, width: 400, height: 900 });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: measureViewport,
-    measureFirstChildLayout: measureViewport,
-    measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
-  };
-});
-
 // React Native's mock never calls `onDismiss`, which iOS does once a modal has closed.
 jest.mock('react-native/Libraries/Modal/Modal', () => {
   const { createElement, useEffect, useRef } = jest.requireActual('react');

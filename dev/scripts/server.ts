@@ -9,7 +9,7 @@ const JWT_SECRET = 'for-development-and-tests-only-0123456789';
 
 const executeFile = promisify(execFile);
 
-export interface ServerOptions {
+interface ServerOptions {
   databaseUrl: string;
   mediaDirectory: string;
   /** Empty for all network interfaces. */
