@@ -22,7 +22,23 @@ var (
 	punctuation  = regexp.MustCompile(`[[:punct:]¡-¿\x{2010}-\x{2027}]+`)
 )
 
-func (w *writer) queueKeyUpdate(batch *pgx.Batch, tasting apigen.Tasting) {
+type tastingWithKeys struct {
+	apigen.Tasting
+
+	nameKey, brandKey, searchKey string
+}
+
+// createKeys is slow for long notes, so an upload calls it before it takes a database connection.
+func createKeys(tasting apigen.Tasting) *tastingWithKeys {
+	return &tastingWithKeys{
+		Tasting:   tasting,
+		nameKey:   createSortKey(tasting.Name),
+		brandKey:  createSortKey(tasting.Brand),
+		searchKey: createSearchKey(tasting),
+	}
+}
+
+func (w *writer) queueKeyUpdate(batch *pgx.Batch, tasting *tastingWithKeys) {
 	if tasting.Deleted {
 		batch.Queue(`DELETE FROM tasting_keys WHERE user_id = $1 AND id = $2`, w.userID, tasting.ID)
 		return
@@ -40,7 +56,7 @@ func (w *writer) queueKeyUpdate(batch *pgx.Batch, tasting apigen.Tasting) {
 			brand_key = excluded.brand_key,
 			search_key = excluded.search_key`,
 		w.userID, tasting.ID, tasting.TastedOn.Time, tasting.CreatedAt.Time, tasting.FinalScore, tasting.IsFavourite,
-		createSortKey(tasting.Name), createSortKey(tasting.Brand), createSearchKey(tasting))
+		tasting.nameKey, tasting.brandKey, tasting.searchKey)
 }
 
 // createSortKey ignores case and accents, and puts "No. 2" before "No. 10".

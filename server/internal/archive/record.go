@@ -36,7 +36,7 @@ type record struct {
 	photoKey  *string
 	body      json.RawMessage
 	// tasting is nil for a list item.
-	tasting *apigen.Tasting
+	tasting *tastingWithKeys
 }
 
 func parseTasting(body []byte) (record, error) {
@@ -50,7 +50,7 @@ func parseTasting(body []byte) (record, error) {
 	tasting.FinalScore = CalculateFinalScore(tasting.Phases)
 
 	parsed, err := newRecord(recordKey{kindTasting, tasting.ID}, tasting.UpdatedAt, tasting.Deleted, tasting)
-	parsed.tasting = &tasting
+	parsed.tasting = createKeys(tasting)
 	if !tasting.Deleted {
 		parsed.photoKey = tasting.PhotoRemoteKey
 	}

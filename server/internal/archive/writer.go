@@ -64,7 +64,7 @@ func (w *writer) mergeRecords(ctx context.Context, records []record) ([]uuid.UUI
 		w.version.revision++
 		w.queueUpsert(&batch, incoming)
 		if incoming.tasting != nil {
-			w.queueKeyUpdate(&batch, *incoming.tasting)
+			w.queueKeyUpdate(&batch, incoming.tasting)
 		}
 	}
 	batch.Queue(`UPDATE archives SET revision = $2, record_count = $3 WHERE user_id = $1`,
