@@ -1,9 +1,9 @@
-import { round } from 'es-toolkit';
-import type { TFunction } from 'i18next';
+import { memoize, round } from 'es-toolkit';
+import type { ParseKeys, TFunction } from 'i18next';
 import Papa from 'papaparse';
 
 import type { Formatter } from '@/services/locale/formatter';
-import { acceptsFlavours, listFlavourNames } from '@/services/tastings/flavours';
+import { acceptsFlavours, isFlavour } from '@/services/tastings/flavours';
 import { getPhaseNote, PHASES, type Phase } from '@/services/tastings/phases';
 import type { Tasting } from '@/services/tastings/tasting';
 import { convertFromMm } from '@/services/units/length';
@@ -21,8 +21,15 @@ interface RegionalSettings {
 
 type Column = [header: string, getCell: (tasting: Tasting) => string | number | null];
 
-function listCigarColumns(formatter: Formatter, decimalMark: string): Column[] {
+type TranslateCell = (key: ParseKeys) => string;
+
+function listCigarColumns(
+  formatter: Formatter,
+  translateCell: TranslateCell,
+  decimalMark: string,
+): Column[] {
   const { t, lengthUnit } = formatter;
+  const formatShape = memoize(formatter.formatShape);
 
   function formatLength(lengthMm: number): string {
     return String(round(convertFromMm(lengthMm, lengthUnit), 2)).replace('.', decimalMark);
@@ -37,11 +44,11 @@ function listCigarColumns(formatter: Formatter, decimalMark: string): Column[] {
     [t('cigar.name'), ({ name }) => name],
     [t('cigar.country'), ({ country }) => formatter.formatCountry(country)],
     [t('cigar.vitola'), ({ vitola }) => vitola],
-    [t('cigar.format'), ({ format }) => formatter.formatShape(format)],
-    [t('cigar.colour'), ({ colour }) => colour && t(`cigar.colours.${colour}`)],
+    [t('cigar.format'), ({ format }) => formatShape(format)],
+    [t('cigar.colour'), ({ colour }) => colour && translateCell(`cigar.colours.${colour}`)],
     [
       t('cigar.manufacture'),
-      ({ manufacture }) => manufacture && t(`cigar.manufactures.${manufacture}`),
+      ({ manufacture }) => manufacture && translateCell(`cigar.manufactures.${manufacture}`),
     ],
     [t('cigar.ringGauge'), ({ ringGauge }) => ringGauge],
     [
@@ -53,19 +60,25 @@ function listCigarColumns(formatter: Formatter, decimalMark: string): Column[] {
   ];
 }
 
-function listImpressionColumns(t: TFunction): Column[] {
+function listImpressionColumns(t: TFunction, translateCell: TranslateCell): Column[] {
   return [
     [t('sheet.finalScore'), ({ finalScore }) => finalScore],
-    [t('sheet.strength'), ({ strength }) => strength && t(`sheet.strengths.${strength}`)],
-    [t('sheet.draw'), ({ draw }) => draw && t(`sheet.draws.${draw}`)],
-    [t('sheet.burn'), ({ burn }) => burn && t(`sheet.burns.${burn}`)],
+    [
+      t('sheet.strength'),
+      ({ strength }) => strength && translateCell(`sheet.strengths.${strength}`),
+    ],
+    [t('sheet.draw'), ({ draw }) => draw && translateCell(`sheet.draws.${draw}`)],
+    [t('sheet.burn'), ({ burn }) => burn && translateCell(`sheet.burns.${burn}`)],
     [t('sheet.pairing'), ({ pairing }) => pairing],
-    [t('sharing.favourite'), ({ isFavourite }) => t(`sharing.csv.${isFavourite ? 'yes' : 'no'}`)],
+    [
+      t('sharing.favourite'),
+      ({ isFavourite }) => translateCell(`sharing.csv.${isFavourite ? 'yes' : 'no'}`),
+    ],
     [t('sheet.description'), ({ overall }) => overall],
   ];
 }
 
-function listPhaseColumns(phase: Phase, t: TFunction): Column[] {
+function listPhaseColumns(phase: Phase, t: TFunction, translateCell: TranslateCell): Column[] {
   const phaseName = t(`phases.${phase}.name`);
   const score: Column = [
     t('sharing.csv.phaseScore', { phaseName }),
@@ -73,7 +86,11 @@ function listPhaseColumns(phase: Phase, t: TFunction): Column[] {
   ];
   const flavours: Column = [
     t('sharing.csv.phaseFlavours', { phaseName }),
-    ({ phases }) => listFlavourNames(getPhaseNote(phases, phase).flavours, t).join(', '),
+    ({ phases }) =>
+      getPhaseNote(phases, phase)
+        .flavours.filter(isFlavour)
+        .map((flavour) => translateCell(`flavours.names.${flavour}`))
+        .join(', '),
   ];
   const notes: Column = [
     t('sharing.csv.phaseNotes', { phaseName }),
@@ -88,13 +105,15 @@ export function createTastingsCsv(
   { decimalSeparator, regionCode }: RegionalSettings,
 ): string {
   const { t } = formatter;
+  // The rows repeat a few dozen keys, and a lookup in i18next costs far more than writing a cell.
+  const translateCell = memoize<TranslateCell>((key) => t(key));
   const decimalMark = decimalSeparator === ',' ? ',' : '.';
   const usesSemicolon = decimalMark === ',' || SEMICOLON_REGIONS.includes(regionCode ?? '');
   const columns: Column[] = [
     [t('editor.tastedOn'), ({ tastedOn }) => tastedOn],
-    ...listCigarColumns(formatter, decimalMark),
-    ...listImpressionColumns(t),
-    ...PHASES.flatMap((phase) => listPhaseColumns(phase, t)),
+    ...listCigarColumns(formatter, translateCell, decimalMark),
+    ...listImpressionColumns(t, translateCell),
+    ...PHASES.flatMap((phase) => listPhaseColumns(phase, t, translateCell)),
   ];
 
   const csv = Papa.unparse(

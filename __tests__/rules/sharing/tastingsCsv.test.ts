@@ -82,6 +82,16 @@ test('writes headers and values in the language of the app', () => {
   expect(actual).toMatchObject({ Paese: 'Italia', Preferito: 'Sì' });
 });
 
+test('translates a value once, however many rows repeat it', () => {
+  const formatter = buildFormatter();
+  const translate = jest.spyOn(formatter, 't');
+  const tasting = buildTasting({ colour: 'maduro' });
+
+  createTastingsCsv([tasting, tasting], formatter, BRITISH_SETTINGS);
+
+  expect(translate.mock.calls.filter(([key]) => key === 'cigar.colours.maduro')).toHaveLength(1);
+});
+
 test.each([
   ['US', '.', '"4.88","1234.50","EUR"'],
   ['IT', ',', '"4,88";"1234,50";"EUR"'],
