@@ -51,7 +51,7 @@ describe('Export PDF', () => {
     await startSlowExport();
 
     expect(screen.getByText('Tasting 2 of 2')).toBeVisible();
-    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 1, max: 2 });
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 50, max: 100 });
   });
 
   test('shares, keeps and reports nothing after Cancel', async () => {

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { PreviewBody } from '@/components/sharing/PreviewBody';
 import { Button } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/navigation/goBack';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScreenFooter } from '@/components/ui/screen/ScreenFooter';
-import { radius, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/useTheme';
 
 import { PdfSummary } from './PdfSummary';
 
@@ -19,7 +20,6 @@ interface PdfProgressProps {
 export function PdfProgress({ completedCount, totalCount }: PdfProgressProps): ReactElement {
   const { t, formatNumber } = useFormatter();
   const { colors } = useTheme();
-  const styles = useStyles();
   // The platform's renderer reports no progress of its own.
   const isPrinting = completedCount === totalCount;
   const caption = isPrinting
@@ -33,21 +33,14 @@ export function PdfProgress({ completedCount, totalCount }: PdfProgressProps): R
     <>
       <PreviewBody>
         <PdfSummary title={t('sharing.pdf.preparing')} caption={caption} />
-        <View
-          accessible
-          role="progressbar"
-          aria-label={t('sharing.pdf.preparing')}
-          aria-valuemin={0}
-          aria-valuemax={totalCount}
-          aria-valuenow={completedCount}
-          style={styles.indicator}
-        >
+        <View style={styles.indicator}>
           {isPrinting ? (
             <ActivityIndicator color={colors.primary} />
           ) : (
-            <View style={styles.track}>
-              <View style={[styles.fill, { flex: completedCount / totalCount }]} />
-            </View>
+            <ProgressBar
+              label={t('sharing.pdf.preparing')}
+              fraction={completedCount / totalCount}
+            />
           )}
         </View>
       </PreviewBody>
@@ -58,13 +51,6 @@ export function PdfProgress({ completedCount, totalCount }: PdfProgressProps): R
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   indicator: { height: spacing.xxl, justifyContent: 'center', paddingHorizontal: spacing.xxl },
-  track: {
-    height: 6,
-    flexDirection: 'row',
-    borderRadius: radius.pill,
-    backgroundColor: colors.separator,
-  },
-  fill: { borderRadius: radius.pill, backgroundColor: colors.primary },
-}));
+});
