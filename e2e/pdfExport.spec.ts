@@ -115,10 +115,16 @@ for (const [localeTag, paperName] of [
   ['en-GB', 'A4'],
   ['en-US', 'letter'],
 ]) {
-  test(`fits a full tasting on one ${paperName} page in ${localeTag}`, async ({ printPdf }) => {
+  test(`fits a photo and two lines of each note on one ${paperName} page in ${localeTag}`, async ({
+    printPdf,
+  }) => {
     const formatter = buildFormatter(localeTag);
+    const notes =
+      'A peppery start that settles quickly into cedar and a little cream, with a long and slightly salty finish.';
+    const phases = partagas.phases.map((note) => ({ ...note, notes }));
+    const tasting = { ...partagas, phases, overall: notes, photoUri: LANDSCAPE_PHOTO };
 
-    const pdf = await printPdf({ document: createTastingDocument(partagas), formatter });
+    const pdf = await printPdf({ document: createTastingDocument(tasting), formatter });
 
     expect(pdf.info).toContain(`(${paperName})`);
     expect(pdf.pageTexts).toHaveLength(1);

@@ -58,7 +58,7 @@ const HEADING_STYLES = `
     border-bottom: 0.75pt solid ${colors.accent}; font-size: 9pt; color: ${colors.textSecondary};
   }
   .running-head strong { color: ${colors.primary}; }
-  .heading { display: flex; align-items: center; gap: 24pt; margin: 16pt 0; }
+  .heading { display: flex; align-items: center; gap: 24pt; margin: 12pt 0; }
   .heading div { flex: 1; }
   .heading .label { font-size: 9.5pt; }
   .heading h1 { margin: 2pt 0 4pt; font-size: 27pt; line-height: 30pt; letter-spacing: -0.01em; }
@@ -69,8 +69,8 @@ const HEADING_STYLES = `
   .score-ring text { font-size: 30px; font-weight: 600; text-anchor: middle; fill: ${colors.primary}; }`;
 
 const OVERVIEW_STYLES = `
-  .overview { display: flex; gap: 22pt; margin-bottom: 16pt; break-inside: avoid; }
-  .photo, .illustration { height: 189pt; border-radius: 3pt; }
+  .overview { display: flex; gap: 22pt; margin-bottom: 12pt; break-inside: avoid; }
+  .photo, .illustration { height: 177pt; border-radius: 3pt; }
   .photo { flex: none; min-width: 22%; max-width: 62%; object-fit: cover; }
   .illustration {
     width: 272pt; padding: 16pt;
@@ -79,23 +79,25 @@ const OVERVIEW_STYLES = `
   .illustration:only-child { width: 100%; padding: 20pt 70pt; }
   .illustration svg { width: 100%; height: 100%; overflow: visible; }
   .facts { flex: 1; }
-  .facts div { display: flex; align-items: baseline; gap: 10pt; padding: 3.4pt 0; }
+  .facts div { display: flex; align-items: baseline; gap: 10pt; padding: 2.4pt 0; }
   .facts div + div { border-top: ${HAIRLINE}; }
   .facts dd { flex: 1; text-align: right; }`;
 
 // Text that may span pages uses blocks and floats, which paginate more reliably than flex items.
 const NOTES_STYLES = `
   .description {
-    margin-bottom: 16pt; padding-left: 12pt; border-left: 2pt solid ${colors.accent};
+    margin-bottom: 12pt; padding-left: 12pt; border-left: 2pt solid ${colors.accent};
     font-size: 13pt; line-height: 18pt; font-style: italic;
   }
-  .row { display: flow-root; padding: 6pt 0 6pt 158pt; border-top: ${HAIRLINE}; }
+  .row { display: flow-root; padding: 5pt 0 5pt 158pt; border-top: ${HAIRLINE}; }
   /* Trailing space that overflowed the page would print a blank one. */
   article > :last-child { margin-bottom: 0; padding-bottom: 0; }
   .row h2 { float: left; width: 140pt; margin-left: -158pt; }
   .row h2:not(.label) { font-size: inherit; }
   .row h2 strong { float: right; font-size: 12pt; color: ${colors.primary}; }
-  .flavours { font-style: italic; color: ${colors.accentText}; break-before: avoid; }
+  .row .multiline { margin-right: 5pt; }
+  /* Shares the last line of the notes only if the whole list fits there. */
+  .flavours { display: inline-block; font-style: italic; color: ${colors.accentText}; }
   .chart { break-inside: avoid; }
   .chart svg { width: 100%; }
   .chart polyline { fill: none; stroke: ${colors.primary}; stroke-width: 1.25; }

@@ -63,8 +63,10 @@ function renderPhase({ phase, score, flavours, notes }: PhaseNote, t: TFunction)
 
   return html`<section class="row">
     <h2>${t(`phases.${phase}.name`)} <strong>${score ?? ''}</strong></h2>
-    ${text !== '' && html`<p>${renderMultilineText(text)}</p>`}
-    ${flavourNames !== '' && html`<p class="flavours">${flavourNames}</p>`}
+    <p>
+      ${text !== '' && renderMultilineText(text)}
+      ${flavourNames !== '' && html`<span class="flavours">${flavourNames}</span>`}
+    </p>
   </section>`;
 }
 
