@@ -1,5 +1,6 @@
 import { renderCover } from '@/services/sharing/pdf/coverHtml';
 import type { Html } from '@/services/sharing/pdf/html';
+import { renderStyles } from '@/services/sharing/pdf/stylesHtml';
 import { renderTasting } from '@/services/sharing/pdf/tastingHtml';
 import type { Tasting } from '@/services/tastings/tasting';
 
@@ -76,4 +77,14 @@ describe('the cover', () => {
 
     expect(actual).toContain('29 March 2026 – 6 January 2027');
   });
+});
+
+test('the page rule is hidden from iOS, which takes its margins from the print options', () => {
+  const fonts = { regular: '', italic: '', semiBold: '' };
+
+  const actual = extractText(renderStyles(fonts, { width: 595, height: 842, margin: 48 }));
+
+  expect(actual).toContain(
+    '@supports not (-webkit-touch-callout: none) { @page { size: 595pt 842pt; margin: 48pt; } }',
+  );
 });

@@ -5,6 +5,8 @@ import { trustMarkup, type Html } from './html';
 import type { PageSetup } from './pageSetup';
 
 const HAIRLINE = `0.5pt solid ${colors.separator}`;
+// A feature query that only WebKit on iOS satisfies.
+const IOS_CONDITION = '(-webkit-touch-callout: none)';
 
 const BASE_STYLES = `
   * { box-sizing: border-box; margin: 0; padding: 0; }
@@ -16,8 +18,8 @@ const BASE_STYLES = `
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
   }
-  /* Matches iOS only, where WebKit prints a CSS pixel as 0.8 pt instead of 0.75 pt. */
-  @supports (-webkit-touch-callout: none) { body { zoom: 0.9375; } }
+  /* WebKit prints a CSS pixel as 0.8 pt instead of 0.75 pt. */
+  @supports ${IOS_CONDITION} { body { zoom: 0.9375; } }
   h1, h2, th, strong { font-weight: 600; }
   a { color: inherit; text-decoration: none; }
   svg { display: block; }
@@ -115,9 +117,16 @@ function createFontFace(base64: string, weight: number, style: 'normal' | 'itali
   }`;
 }
 
-export function renderStyles(fonts: PdfFonts, { width, height, margin }: PageSetup): Html {
+// iOS takes its margins from the print options, and a recent WebKit would add this rule's to them.
+function createPageRule({ width, height, margin }: PageSetup): string {
+  return `@supports not ${IOS_CONDITION} {
+    @page { size: ${width}pt ${height}pt; margin: ${margin}pt; }
+  }`;
+}
+
+export function renderStyles(fonts: PdfFonts, page: PageSetup): Html {
   const rules = [
-    `@page { size: ${width}pt ${height}pt; margin: ${margin}pt; }`,
+    createPageRule(page),
     createFontFace(fonts.regular, 400, 'normal'),
     createFontFace(fonts.italic, 400, 'italic'),
     createFontFace(fonts.semiBold, 600, 'normal'),
