@@ -60,8 +60,11 @@ describe('the cover', () => {
     expect(actual).toContain('3 Tastings 86 Average score');
   });
 
-  test('counts spellings of one brand once', () => {
-    expect(getCoverText({ brand: 'Partagás' }, { brand: 'PARTAGAS' })).toContain(' 1 Brand ');
+  test.each([
+    ['Partagás', 'PARTAGAS'],
+    ['My Father', 'My  Father'],
+  ])('counts "%s" and "%s" as one brand', (brand, otherSpelling) => {
+    expect(getCoverText({ brand }, { brand: otherSpelling })).toContain(' 1 Brand ');
   });
 
   test('omits the average and the countries when none is known', () => {

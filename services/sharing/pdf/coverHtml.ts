@@ -7,7 +7,7 @@ import { calculateAverageScore, isScored } from '@/services/statistics/scores';
 import { formatScore } from '@/services/tastings/phases';
 import type { Tasting } from '@/services/tastings/tasting';
 import { listKnownFacts, type Fact } from '@/services/tastings/tastingFacts';
-import { foldText } from '@/services/text/characters';
+import { createGroupKey } from '@/services/text/groupKey';
 
 import { html, trustMarkup, type Html } from './html';
 import type { PdfDocument } from './pdfDocument';
@@ -27,7 +27,7 @@ function listTotals(tastings: readonly Tasting[], { t, formatNumber }: Formatter
   return listKnownFacts([
     describeCount('tastings', tastings.length),
     { label: t('sharing.document.averageScore'), value: averageScore },
-    describeCount('brands', uniq(tastings.map(({ brand }) => foldText(brand))).length),
+    describeCount('brands', uniq(tastings.map(({ brand }) => createGroupKey(brand))).length),
     describeCount('countries', uniq(compact(tastings.map(({ country }) => country))).length),
   ]);
 }
