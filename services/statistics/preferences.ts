@@ -18,10 +18,10 @@ export const WRAPPER_SHADES = {
 } as const satisfies Record<Colour, string>;
 
 /**
- * Taken off the sum of a group's scores, so that it fades as the group grows: a single 100 is
- * adjusted to 75, and ten scores of 80 to 77.5.
+ * Subtracted from the sum of a group's scores, so its effect shrinks as the group grows. A single
+ * 100 is adjusted to 65, below the 66.5 of ten scores at `MIN_LIKED_SCORE`.
  */
-const SMALL_SAMPLE_PENALTY = 25;
+const SMALL_SAMPLE_PENALTY = 35;
 
 type Trait = (typeof TRAITS)[number];
 

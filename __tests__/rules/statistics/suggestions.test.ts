@@ -45,6 +45,15 @@ describe('ranking', () => {
     expect(listSuggestedIds(tastings, cigars)).toEqual(expected);
   });
 
+  test('a single 100 ranks below ten tastings at the lowest liked score', () => {
+    const tastings = [
+      ...buildTastings(10, { ...DARK_NICARAGUAN, finalScore: 70 }),
+      buildTasting({ ...LIGHT_DOMINICAN, finalScore: 100 }),
+    ];
+
+    expect(listSuggestedIds(tastings, cigars)).toEqual(['dark', 'light']);
+  });
+
   test('an empty journal gives no suggestions', () => {
     expect(listSuggestedIds([], cigars)).toEqual([]);
   });
