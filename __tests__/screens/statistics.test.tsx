@@ -103,6 +103,13 @@ describe('Try next', () => {
     expect(screen.getByRole('button', { name: 'Add to To Try' })).toBeVisible();
   });
 
+  test('a free user is not told the wrapper of a Cuban suggestion', async () => {
+    await renderMyTaste([{ ...SERIE_D, colour: 'colorado' }]);
+
+    expect(screen.getAllByText('Cuban details are part of Premium')).toHaveLength(3);
+    expect(screen.queryByText(/medium wrapper/)).toBeNull();
+  });
+
   test.each([
     [/Cuban details are part of Premium/, 'The details of Cuban cigars are part of Premium.'],
     ['Add to To Try', 'The To Try list is part of Premium.'],

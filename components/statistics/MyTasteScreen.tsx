@@ -9,6 +9,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsPremium } from '@/hooks/usePremium';
 import { useLiveRecords } from '@/hooks/useRecords';
 import { useStartTasting } from '@/hooks/useStartTasting';
 import { useStores } from '@/hooks/useStores';
@@ -24,8 +25,12 @@ import { TryNext } from './TryNext';
 function TasteSections({ tastings }: { tastings: readonly Tasting[] }): ReactElement {
   const formatter = useFormatter();
   const { cigars } = useCatalogue();
+  const isPremium = useIsPremium();
   const profile = useMemo(() => calculateTasteProfile(tastings), [tastings]);
-  const suggestions = useMemo(() => suggestCigars(tastings, cigars), [tastings, cigars]);
+  const suggestions = useMemo(
+    () => suggestCigars(tastings, cigars, { isPremium }),
+    [tastings, cigars, isPremium],
+  );
   const { topTastings } = profile;
 
   return (

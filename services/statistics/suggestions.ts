@@ -1,6 +1,7 @@
 import { orderBy, sumBy, uniq, uniqBy } from 'es-toolkit';
 
 import type { CatalogueCigar } from '@/services/api/schema.gen';
+import { hasPremiumDetails } from '@/services/billing/premiumRules';
 import type { Tasting } from '@/services/tastings/tasting';
 import { createGroupKey } from '@/services/text/groupKey';
 
@@ -37,9 +38,15 @@ function calculateAffinity({ preferences }: Candidate): number {
   );
 }
 
+/** A reason names the trait that it matches, which would reveal a locked wrapper or vitola. */
+function omitPremiumTraits(cigar: CatalogueCigar): CatalogueCigar {
+  return hasPremiumDetails(cigar) ? { ...cigar, colour: null, vitola: null } : cigar;
+}
+
 function listCandidates(
   tastings: readonly Tasting[],
   cigars: readonly CatalogueCigar[],
+  isPremium: boolean,
 ): Candidate[] {
   const tastedCigars = indexLatestTastings(tastings, cigars);
   const findPreferences = createPreferenceFinder(tastings.filter(isScored));
@@ -49,7 +56,7 @@ function listCandidates(
     .map((cigar) => ({
       cigar,
       brandKey: createGroupKey(cigar.brand),
-      preferences: findPreferences(cigar),
+      preferences: findPreferences(isPremium ? cigar : omitPremiumTraits(cigar)),
     }));
 }
 
@@ -70,9 +77,10 @@ function listReasons(candidates: readonly Candidate[]): Preference[] {
 export function suggestCigars(
   tastings: readonly Tasting[],
   cigars: readonly CatalogueCigar[],
+  { isPremium }: { isPremium: boolean },
 ): Suggestion[] {
   const suggestions: Suggestion[] = [];
-  let candidates = listCandidates(tastings, cigars);
+  let candidates = listCandidates(tastings, cigars, isPremium);
 
   for (const reason of listReasons(candidates)) {
     const matches = candidates.filter((candidate) => candidate.preferences.includes(reason));

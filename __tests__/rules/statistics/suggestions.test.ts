@@ -8,6 +8,7 @@ import { buildCatalogueCigar } from '../../support/catalogueBuilders';
 
 const DARK_NICARAGUAN = { country: 'NI', colour: 'maduro' };
 const LIGHT_DOMINICAN = { country: 'DO', colour: 'claro' };
+const PREMIUM_USER = { isPremium: true };
 
 function buildTastings(count, overrides) {
   return range(count).map(() => buildTasting(overrides));
@@ -19,7 +20,7 @@ function buildCigars(ids, overrides) {
 }
 
 function listSuggestedIds(tastings, cigars) {
-  return suggestCigars(tastings, cigars).map(({ cigar }) => cigar.id);
+  return suggestCigars(tastings, cigars, PREMIUM_USER).map(({ cigar }) => cigar.id);
 }
 
 describe('ranking', () => {
@@ -70,7 +71,9 @@ describe('selection', () => {
   test('stops at five, with at most two for each reason', () => {
     const cigars = buildCigars([...'abcdefg'], { ...DARK_NICARAGUAN, vitola: 'Toro' });
 
-    const actual = suggestCigars([likedTasting], cigars).map(({ reason }) => reason.trait);
+    const actual = suggestCigars([likedTasting], cigars, PREMIUM_USER).map(
+      ({ reason }) => reason.trait,
+    );
 
     expect(actual).toEqual(['style', 'style', 'country', 'country', 'vitola']);
   });
@@ -109,6 +112,22 @@ describe('selection', () => {
 });
 
 test.each([
+  { country: 'CU', isPremium: false, expected: ['country', 'country'] },
+  { country: 'CU', isPremium: true, expected: ['style', 'style', 'country', 'country', 'vitola'] },
+  { country: 'NI', isPremium: false, expected: ['style', 'style', 'country', 'country', 'vitola'] },
+])(
+  'reasons name no locked detail for country=$country, isPremium=$isPremium',
+  ({ country, isPremium, expected }) => {
+    const traits = { country, colour: 'maduro', vitola: 'Toro' };
+    const tastings = [buildTasting({ ...traits, finalScore: 92 })];
+
+    const suggestions = suggestCigars(tastings, buildCigars([...'abcde'], traits), { isPremium });
+
+    expect(suggestions.map(({ reason }) => reason.trait)).toEqual(expected);
+  },
+);
+
+test.each([
   ['en-GB', 1, { brand: 'padron' }, 'You gave 91 to a cigar by Padrón.'],
   [
     'en-GB',
@@ -133,9 +152,9 @@ test.each([
       name: '4000',
       vitola: 'Toro',
     });
-    const [suggestion] = suggestCigars(buildTastings(count, { ...traits, finalScore: 91 }), [
-      cigar,
-    ]);
+    const tastings = buildTastings(count, { ...traits, finalScore: 91 });
+
+    const [suggestion] = suggestCigars(tastings, [cigar], PREMIUM_USER);
 
     expect(describeReason(suggestion, buildFormatter(localeTag))).toBe(expected);
   },
