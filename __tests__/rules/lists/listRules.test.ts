@@ -34,7 +34,7 @@ describe('captions', () => {
     ['en-GB', { addedOn: '2027-01-08' }, 'Added today'],
     ['en-GB', { addedOn: '2025-11-02', list: 'toTry' }, 'Added 2 Nov 2025'],
     ['en-GB', { addedOn: '2025-11-02', quantity: 0 }, 'Added 2 Nov 2025'],
-    ['it-IT', { addedOn: '2027-01-07' }, 'Dal 7 gen 2027 · 1 giorno'],
+    ['it-IT', { addedOn: '2027-01-07' }, 'Aggiunto: 7 gen 2027 · 1 giorno'],
   ])('in %s, the date of %j reads "%s"', (localeTag, overrides, expected) => {
     const actual = describeDateAdded(buildListItem(overrides), FAKE_NOW, buildFormatter(localeTag));
 
