@@ -194,6 +194,16 @@ describe('Mark tasted', () => {
   });
 });
 
+test('a To Try row dated tomorrow by another phone can be edited', async () => {
+  await renderToTry({ label: 'Shorts', addedOn: '2027-01-09' });
+  await pressButton(/Shorts/);
+
+  await typeText('Notes', 'From Luca');
+  await pressButton('Save');
+
+  expect(screen.getByText('From Luca')).toBeVisible();
+});
+
 test('search and sort apply together', async () => {
   await renderHumidor(
     { label: 'Shorts', addedOn: '2025-01-01' },

@@ -11,7 +11,7 @@ import {
 import type { Formatter } from '@/services/locale/formatter';
 import { NOTES_LIMIT } from '@/services/records/fieldSchemas';
 
-import { listItemSchema, MAX_QUANTITY, type ListItemFields } from './listItem';
+import { listItemSchema, MAX_QUANTITY, type ListItemFields, type ListName } from './listItem';
 
 /** The form's fields as typed, before validation. */
 export interface ListItemFormValues extends Omit<ListItemFields, 'quantity' | 'priceCents'> {
@@ -38,6 +38,7 @@ function createQuantityField(t: TFunction, min: number): z.ZodType<number, strin
 
 export function createListItemFormSchema(
   t: TFunction,
+  list: ListName,
   minQuantity: number,
   getNow: () => Date,
 ): z.ZodType<ListItemFields, ListItemFormValues> {
@@ -47,7 +48,8 @@ export function createListItemFormSchema(
       label: createRequiredTextField(t, t('validation.nameRequired')),
       brand: createTextField(t),
       quantity: createQuantityField(t, minQuantity),
-      addedOn: createPastDateField(t, getNow),
+      // To Try has no date field, so a date synced from a later time zone could not be corrected.
+      addedOn: list === 'humidor' ? createPastDateField(t, getNow) : listItemSchema.shape.addedOn,
       price: createPriceField(t),
       notes: createTextField(t, NOTES_LIMIT),
     })

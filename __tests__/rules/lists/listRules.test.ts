@@ -121,7 +121,7 @@ describe('sorting and searching', () => {
 
 describe('the form', () => {
   function parseValues(values) {
-    const schema = createListItemFormSchema(formatter.t, 1, () => FAKE_NOW);
+    const schema = createListItemFormSchema(formatter.t, 'humidor', 1, () => FAKE_NOW);
     return schema.safeParse({ ...toListItemFormValues(buildListItem(), formatter), ...values });
   }
 

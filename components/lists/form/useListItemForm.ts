@@ -42,10 +42,11 @@ export function useListItemForm(
   const handleSaveError = useSaveErrorHandler();
   const [isClosing, setIsClosing] = useState(false);
 
+  const { list } = initialFields;
   const minQuantity = itemId === undefined ? 1 : 0;
   const schema = useMemo(
-    () => createListItemFormSchema(t, minQuantity, clock.now),
-    [t, minQuantity, clock],
+    () => createListItemFormSchema(t, list, minQuantity, clock.now),
+    [t, list, minQuantity, clock],
   );
   const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: toListItemFormValues(initialFields, formatter),
@@ -67,7 +68,7 @@ export function useListItemForm(
   async function saveFields(fields: ListItemFields): Promise<void> {
     if (itemId === undefined) {
       await listItems.addItem(fields);
-      snackbar.showMessage({ text: t(`lists.${fields.list}.added`) });
+      snackbar.showMessage({ text: t(`lists.${list}.added`) });
     } else {
       await listItems.editItem(itemId, pickChangedFields(initialFields, fields));
     }
