@@ -204,6 +204,17 @@ test('a To Try row dated tomorrow by another phone can be edited', async () => {
   expect(screen.getByText('From Luca')).toBeVisible();
 });
 
+test('a double tap on Details opens the cigar once', async () => {
+  await renderToTry({ catalogueCigarId: 'it-toscano-originale' });
+  const detailsButton = screen.getByRole('button', { name: 'Details' });
+
+  fireEvent.press(detailsButton);
+  fireEvent.press(detailsButton);
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'To Try' })).toBeVisible();
+});
+
 test('search and sort apply together', async () => {
   await renderHumidor(
     { label: 'Shorts', addedOn: '2025-01-01' },

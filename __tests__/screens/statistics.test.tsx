@@ -148,6 +148,17 @@ describe('the same cigar over time', () => {
     expect(screen.getByRole('button', { name: /6 Jan 2027/ })).toBeVisible();
   });
 
+  test('a double tap on a row opens that tasting once', async () => {
+    await renderApp({ url: `/tasting/${later.id}`, tastings: [earlier, later] });
+    const row = screen.getByRole('button', { name: /1 Mar 2026/ });
+
+    fireEvent.press(row);
+    fireEvent.press(row);
+    await pressButton('Back');
+
+    expect(screen.getByRole('button', { name: /1 Mar 2026/ })).toBeVisible();
+  });
+
   test('a cigar’s only tasting has no history', async () => {
     await renderApp({ url: `/tasting/${later.id}`, tastings: [later] });
 

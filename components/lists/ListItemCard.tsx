@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useOpenCigar } from '@/hooks/useOpenCigar';
 import { useServices } from '@/hooks/useServices';
 import { useStartTasting } from '@/hooks/useStartTasting';
 import type { CatalogueCigar } from '@/services/api/schema.gen';
@@ -31,6 +31,7 @@ interface RowActionsProps {
 
 function RowActions({ item, cigar }: RowActionsProps): ReactElement {
   const { t } = useTranslation();
+  const openCigar = useOpenCigar();
   const startTasting = useStartTasting();
 
   return (
@@ -41,7 +42,7 @@ function RowActions({ item, cigar }: RowActionsProps): ReactElement {
           variant="plain"
           icon="info"
           label={t('lists.details')}
-          onPress={() => router.push(`/cigar/${cigar.id}`)}
+          onPress={() => openCigar(cigar)}
           style={styles.detailsButton}
         />
       )}

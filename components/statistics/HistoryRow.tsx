@@ -63,7 +63,7 @@ export function HistoryRow({ tasting, seriesStyle, isCurrent }: HistoryRowProps)
       {content}
     </View>
   ) : (
-    <Touchable onPress={() => router.push(`/tasting/${tasting.id}`)} style={styles.row}>
+    <Touchable onPress={() => router.navigate(`/tasting/${tasting.id}`)} style={styles.row}>
       {content}
     </Touchable>
   );
