@@ -3,90 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '@/dev/fakes/fakeServices';
 
 import { buildListItem } from '../support/builders';
-import { chooseDate, pickCigar } from '../support/journalSteps';
+import { getListedQuantities, renderHumidor, renderToTry } from '../support/listSteps';
 import { advanceTime, pressButton, renderApp, restartApp, typeText } from '../support/renderApp';
-
-function renderHumidor(...rows) {
-  return renderApp({ url: '/humidor', isPremium: true, listItems: rows.map(buildListItem) });
-}
-
-function renderToTry(...rows) {
-  const listItems = rows.map((row) => buildListItem({ ...row, list: 'toTry' }));
-  return renderApp({ url: '/to-try', isPremium: true, listItems });
-}
-
-function getListedQuantities() {
-  return screen
-    .queryAllByRole('button', { name: /^Quantity/ })
-    .map((button) => button.props.accessibilityLabel);
-}
-
-describe('adding', () => {
-  test('a catalogue cigar enters the humidor with its quantity, date, price and notes', async () => {
-    await renderHumidor();
-
-    await pressButton('Add a cigar');
-    await pickCigar('partagas serie d no 4', /Serie D No\. 4/);
-    await typeText('Quantity', '10');
-    await chooseDate(/Date added/, new Date(2025, 10, 2));
-    await typeText('Price paid, each', '19,50');
-    await typeText('Notes', 'Box 12');
-    await pressButton('Add to humidor');
-
-    expect(getListedQuantities()).toEqual(['Quantity 10, Serie D No. 4']);
-    expect(screen.getByText('Added 2 Nov 2025 · 14 months')).toBeVisible();
-    expect(screen.getByText('€19.50 each · Box 12')).toBeVisible();
-  });
-
-  test('a name is enough for To Try', async () => {
-    await renderToTry();
-
-    await pressButton('Add a cigar');
-    await typeText('Name', 'The lancero Luca had');
-    await pressButton('Add to To Try');
-
-    expect(screen.getByRole('button', { name: /The lancero Luca had/ })).toBeVisible();
-  });
-
-  test('Cigar detail adds to To Try in one press', async () => {
-    const services = await renderApp({ url: '/cigar/it-toscano-originale', isPremium: true });
-
-    await pressButton('Add to To Try');
-    await restartApp(services, '/to-try');
-
-    expect(screen.getByText('Originale')).toBeVisible();
-  });
-
-  test('Cigar detail opens the humidor form on its cigar', async () => {
-    await renderApp({ url: '/cigar/it-toscano-originale', isPremium: true });
-
-    await pressButton('Add to humidor');
-
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Originale');
-    expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('1');
-  });
-
-  test('a failed save is shown and keeps the input', async () => {
-    const { storage } = await renderApp({ url: '/list-item?list=humidor', isPremium: true });
-    await typeText('Name', 'Shorts');
-    storage.isFull = true;
-
-    await pressButton('Add to humidor');
-
-    expect(screen.getByText(/That couldn’t be saved/)).toBeVisible();
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Shorts');
-  });
-
-  test('leaving a changed form asks first', async () => {
-    await renderToTry();
-    await pressButton('Add a cigar');
-    await typeText('Name', 'Shorts');
-
-    await pressButton('Back');
-
-    expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeVisible();
-  });
-});
 
 describe('quantities', () => {
   test('the stepper changes the total', async () => {
@@ -114,6 +32,15 @@ describe('quantities', () => {
 
     expect(getListedQuantities()).toEqual(['Quantity 1, Shorts', 'Quantity 0, Lusitanias']);
     expect(screen.getByText('None left')).toBeVisible();
+  });
+
+  test('Undo restores the last cigar of a row', async () => {
+    await renderHumidor({ label: 'Shorts' });
+    await pressButton('One fewer, Shorts');
+
+    await pressButton('Undo');
+
+    expect(getListedQuantities()).toEqual(['Quantity 1, Shorts']);
   });
 
   test('the total paid keeps currencies apart', async () => {
@@ -194,16 +121,6 @@ describe('Mark tasted', () => {
   });
 });
 
-test('a To Try row dated tomorrow by another phone can be edited', async () => {
-  await renderToTry({ label: 'Shorts', addedOn: '2027-01-09' });
-  await pressButton(/Shorts/);
-
-  await typeText('Notes', 'From Luca');
-  await pressButton('Save');
-
-  expect(screen.getByText('From Luca')).toBeVisible();
-});
-
 test('a double tap on Details opens the cigar once', async () => {
   await renderToTry({ catalogueCigarId: 'it-toscano-originale' });
   const detailsButton = screen.getByRole('button', { name: 'Details' });
@@ -238,14 +155,26 @@ test('an unreadable row is reported, and the others are listed', async () => {
   expect(getListedQuantities()).toEqual(['Quantity 1, Serie D No. 4']);
 });
 
-test('a lapse locks the humidor, and its rows return with Premium', async () => {
-  const services = await renderHumidor({ label: 'Shorts', quantity: 3 });
+describe('after Premium lapses', () => {
+  async function renderLapsedHumidor() {
+    const services = await renderHumidor({ label: 'Shorts', quantity: 3 });
+    await services.billing.expirePremium();
+    await restartApp(services, '/humidor');
+    return services;
+  }
 
-  await services.billing.expirePremium();
-  await restartApp(services, '/humidor');
+  test('no row is rendered, even behind the Paywall', async () => {
+    await renderLapsedHumidor();
 
-  expect(getListedQuantities()).toEqual([]);
-  await services.billing.purchase('lifetime');
-  await restartApp(services, '/humidor');
-  expect(getListedQuantities()).toEqual(['Quantity 3, Shorts']);
+    expect(screen.queryByText('Shorts', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('the rows return with a new purchase', async () => {
+    const services = await renderLapsedHumidor();
+
+    await services.billing.purchase('lifetime');
+    await restartApp(services, '/humidor');
+
+    expect(getListedQuantities()).toEqual(['Quantity 3, Shorts']);
+  });
 });

@@ -65,11 +65,19 @@ describe('Export PDF', () => {
     expect(crashReporter.errors).toEqual([]);
   });
 
-  test('explains a failure and succeeds on retry', async () => {
+  test('explains a failure', async () => {
+    const { sharing } = await renderApp({ tastings: [tasting] });
+    sharing.isDiskFull = true;
+
+    await pressButton('Export PDF');
+
+    expect(screen.getByText('The PDF couldn’t be created')).toBeVisible();
+  });
+
+  test('succeeds on retry', async () => {
     const { sharing } = await renderApp({ tastings: [tasting] });
     sharing.isDiskFull = true;
     await pressButton('Export PDF');
-    expect(screen.getByText('The PDF couldn’t be created')).toBeVisible();
 
     sharing.isDiskFull = false;
     await pressButton('Try again');
@@ -173,11 +181,19 @@ describe('sharing a tasting', () => {
     expect(new Set(texts.map((text) => text.props.allowFontScaling))).toEqual(new Set([false]));
   });
 
-  test('explains a failed image and shares it on retry', async () => {
+  test('explains a failed image', async () => {
+    const { sharing } = await renderApp({ tastings: [tasting], url: `/share/${tasting.id}` });
+    sharing.isDiskFull = true;
+
+    await pressButton('Share image');
+
+    expect(screen.getByText('The image couldn’t be shared.')).toBeVisible();
+  });
+
+  test('shares a failed image on retry', async () => {
     const { sharing } = await renderApp({ tastings: [tasting], url: `/share/${tasting.id}` });
     sharing.isDiskFull = true;
     await pressButton('Share image');
-    expect(screen.getByText('The image couldn’t be shared.')).toBeVisible();
 
     sharing.isDiskFull = false;
     await pressButton('Try again');

@@ -72,9 +72,16 @@ describe('My taste', () => {
     expect(screen.getByRole('heading', { name: 'No matching tastings' })).toBeVisible();
   });
 
-  test('a long chart shows five rows until it is expanded', async () => {
-    await renderMyTaste([...'ABCDEFG'].map((brand) => ({ brand, finalScore: 60 })));
+  const sevenBrands = [...'ABCDEFG'].map((brand) => ({ brand, finalScore: 60 }));
+
+  test('a long chart starts with five rows', async () => {
+    await renderMyTaste(sevenBrands);
+
     expect(screen.getAllByRole('button', { name: /average 60/ })).toHaveLength(5);
+  });
+
+  test('a long chart expands to all its rows', async () => {
+    await renderMyTaste(sevenBrands);
 
     await pressButton('Show all 7');
 
