@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
-import type { ReactElement } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactElement } from 'react';
 
 import { AgeGate } from '@/components/app/AgeGate';
 import { Snackbar } from '@/components/ui/overlay/Snackbar';
@@ -12,6 +13,8 @@ export default function RootLayout(): ReactElement {
   const stackOptions = useStackOptions('default');
   const modalOptions = useStackOptions('slide_from_bottom');
   useBackgroundTasks();
+  // The router renders nothing until it has the safe area and the initial URL.
+  useEffect(() => SplashScreen.hide(), []);
 
   return (
     <>

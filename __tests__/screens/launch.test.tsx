@@ -1,5 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
+import * as SplashScreen from 'expo-splash-screen';
 import { Platform } from 'react-native';
 
 import { createFakeServices } from '@/dev/fakes/fakeServices';
@@ -8,6 +9,8 @@ import { createPhotoFields } from '@/services/tastings/tasting';
 import { buildTasting } from '../support/builders';
 import { launchApp, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
 import { seedStores } from '../support/seedStores';
+
+jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 
 test('confirming the age on first launch opens My Cigars', async () => {
   await launchApp(createFakeServices());
@@ -95,4 +98,34 @@ test('a rendering error is reported and replaced by an explanation', async () =>
 
   expect(screen.getByText('Something went wrong')).toBeVisible();
   expect(services.crashReporter.errors).toEqual([error]);
+});
+
+describe('the splash screen', () => {
+  beforeEach(() => {
+    jest.mocked(SplashScreen.hide).mockClear();
+  });
+
+  test('stays while the journal loads', async () => {
+    const services = createFakeServices();
+    jest.spyOn(services.storage, 'getAllKeys').mockReturnValue(new Promise(noop));
+
+    await launchApp(services);
+
+    expect(SplashScreen.hide).not.toHaveBeenCalled();
+  });
+
+  test('is hidden if loading fails', async () => {
+    const services = createFakeServices();
+    jest.spyOn(services.storage, 'getAllKeys').mockRejectedValue(new Error('database is locked'));
+
+    await launchApp(services);
+
+    expect(SplashScreen.hide).toHaveBeenCalled();
+  });
+
+  test.each(['/', '/no-such-page'])('is hidden once %s has rendered', async (url) => {
+    await renderApp({ url });
+
+    expect(SplashScreen.hide).toHaveBeenCalled();
+  });
 });

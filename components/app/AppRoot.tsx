@@ -11,7 +11,7 @@ import type { Services } from '@/services/services';
 
 import { AppProviders } from './AppProviders';
 
-// StartupGate or ErrorBoundary hides it again.
+// RootLayout or FailureScreen hides it again.
 void SplashScreen.preventAutoHideAsync();
 
 const routes = require.context('../../app');

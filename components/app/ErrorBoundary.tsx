@@ -1,4 +1,3 @@
-import * as SplashScreen from 'expo-splash-screen';
 import { Component, type ReactNode } from 'react';
 
 import { FailureScreen } from './FailureScreen';
@@ -20,7 +19,6 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
   }
 
   componentDidCatch(error: unknown): void {
-    SplashScreen.hide();
     this.props.onError(error);
   }
 

@@ -1,5 +1,6 @@
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
@@ -16,6 +17,8 @@ export function FailureScreen({ failure, onRetry }: FailureScreenProps): ReactEl
   const { t } = useTranslation();
   const { scheme } = useTheme();
   const styles = useStyles();
+
+  useEffect(() => SplashScreen.hide(), []);
 
   return (
     <ScrollView style={styles.screen} contentContainerStyle={styles.content}>

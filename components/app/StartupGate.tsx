@@ -1,4 +1,3 @@
-import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { useServices } from '@/hooks/useServices';
@@ -14,7 +13,7 @@ export function StartupGate({ children }: { children: ReactNode }): ReactNode {
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
 
   useEffect(() => {
-    if (status !== 'loading') return SplashScreen.hide();
+    if (status !== 'loading') return;
     loadStores(stores, services).then(
       () => setStatus('ready'),
       (error: unknown) => {
