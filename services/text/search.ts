@@ -36,32 +36,37 @@ interface SearchIndex<Item> {
   filterItems: <Match extends Item>(items: readonly Match[], query: string) => readonly Match[];
 }
 
-/** Ignores case, accents, punctuation and word order. Items must be immutable. */
+/** Ignores case, accents, punctuation and word order. Items and their lists must be immutable. */
 export function createSearchIndex<Item extends object>(
   getText: (item: Item) => SearchableText,
 ): SearchIndex<Item> {
   const keysByItem = new WeakMap<Item, string>();
+  // Scanning an array of keys stays linear, whereas a WeakMap lookup per item misses the CPU cache.
+  const keysByList = new WeakMap<readonly Item[], string[]>();
 
-  function addItem(item: Item): string {
-    const key = createSearchKey(getText(item));
+  function getItemKey(item: Item): string {
+    const key = keysByItem.get(item) ?? createSearchKey(getText(item));
     keysByItem.set(item, key);
     return key;
   }
 
+  function getListKeys(items: readonly Item[]): string[] {
+    const keys = keysByList.get(items) ?? items.map(getItemKey);
+    keysByList.set(items, keys);
+    return keys;
+  }
+
   return {
-    addItems(items) {
-      items.filter((item) => !keysByItem.has(item)).forEach(addItem);
-    },
+    addItems: getListKeys,
 
     filterItems(items, query) {
-      let matches = items;
-      for (const word of splitWords(query, ' ').filter(Boolean)) {
-        const prefix = ` ${word}`;
-        matches = matches.filter((item) =>
-          (keysByItem.get(item) ?? addItem(item)).includes(prefix),
-        );
-      }
-      return matches;
+      const prefixes = splitWords(query, ' ')
+        .filter(Boolean)
+        .map((word) => ` ${word}`);
+      if (prefixes.length === 0) return items;
+
+      const keys = getListKeys(items);
+      return items.filter((_, index) => prefixes.every((prefix) => keys[index]?.includes(prefix)));
     },
   };
 }
