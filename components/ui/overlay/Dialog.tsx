@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button, type Action } from '@/components/ui/Button';
@@ -68,6 +68,8 @@ const useStyles = createThemedStyles((colors) => ({
     margin: spacing.xl,
     padding: spacing.lg,
     borderRadius: radius.sheet,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.separator,
     backgroundColor: colors.background,
   },
   texts: { gap: spacing.sm, padding: spacing.sm },
