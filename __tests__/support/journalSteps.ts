@@ -1,7 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { sortByRowIndex } from './listOrder';
 import { advanceTime, pressButton, typeText } from './renderApp';
 
 /** From the Entry editor. */
@@ -43,9 +42,7 @@ export async function deleteOpenTasting() {
 
 /** The scores on the cards of My Cigars, from the top. */
 export function getListedScores() {
-  return sortByRowIndex(screen.queryAllByLabelText(/final score/i)).map(
-    (score) => score.props.children,
-  );
+  return screen.queryAllByLabelText(/final score/i).map((score) => score.props.children);
 }
 
 export function getDisplayedPhotoUris() {
