@@ -1,10 +1,11 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
-import { Platform, StyleSheet, Text, TextInput, View } from 'react-native';
+import { Dimensions, Platform, StyleSheet, Text, TextInput, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { TextField } from '@/components/ui/form/TextField';
 import { ScreenHeader } from '@/components/ui/screen/ScreenHeader';
+import { SummaryRow } from '@/components/ui/SummaryRow';
 import { sizes } from '@/constants/theme';
 
 describe('a text field on Android', () => {
@@ -49,4 +50,19 @@ test('the header spacer has no width when pixel rounding narrows the trailing bu
     .UNSAFE_getAllByType(View)
     .flatMap((view) => StyleSheet.flatten(view.props.style).maxWidth ?? []);
   expect(actual).toEqual([0]);
+});
+
+test.each([
+  { fontScale: 1, expected: ['Robusto'] },
+  { fontScale: 2, expected: ['Thumbnail', 'Robusto'] },
+])('at font scale $fontScale, a row’s text column holds $expected', ({ fontScale, expected }) => {
+  Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+
+  render(<SummaryRow thumbnail={<Text>Thumbnail</Text>} title="Robusto" />);
+
+  const [, textColumn] = screen.UNSAFE_getAllByType(View);
+  const actual = within(textColumn)
+    .getAllByRole('text')
+    .map((text) => text.props.children);
+  expect(actual).toEqual(expected);
 });

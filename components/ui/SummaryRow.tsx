@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { AppText } from './AppText';
 
@@ -22,10 +23,13 @@ export function SummaryRow({
   caption,
   trailing,
 }: SummaryRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <View style={styles.row}>
-      {thumbnail}
+      {!isTextLarge && thumbnail}
       <View style={styles.texts}>
+        {isTextLarge && thumbnail}
         {overline ? (
           <AppText variant="label" color="accentText" numberOfLines={2}>
             {overline}

@@ -5,16 +5,18 @@ import { ScoreRing } from '@/components/tastings/ScoreRing';
 import { AppText } from '@/components/ui/AppText';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { joinCaption } from '@/services/locale/formatter';
 import type { Tasting } from '@/services/tastings/tasting';
 
 export function TastingHeading({ tasting }: { tasting: Tasting }): ReactElement {
   const { t, formatCountry, formatLongDate } = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const pairing = tasting.pairing.trim();
 
   return (
-    <View style={styles.heading}>
-      <View style={styles.texts}>
+    <View style={[styles.heading, !isTextLarge && styles.row]}>
+      <View style={!isTextLarge && styles.texts}>
         <AppText variant="label" color="accentText">
           {joinCaption(tasting.brand, formatCountry(tasting.country))}
         </AppText>
@@ -35,11 +37,10 @@ export function TastingHeading({ tasting }: { tasting: Tasting }): ReactElement 
 
 const styles = StyleSheet.create({
   heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     padding: spacing.xs,
     paddingTop: spacing.sm,
   },
+  row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
 });

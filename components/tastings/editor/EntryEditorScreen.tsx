@@ -13,6 +13,7 @@ import { Screen } from '@/components/ui/screen/Screen';
 import { SummaryRow } from '@/components/ui/SummaryRow';
 import { spacing } from '@/constants/theme';
 import { useCigarPicker } from '@/hooks/useCigarPicker';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { EntryDraft } from '@/services/tastings/entryDraft';
 
 import { EntryFieldGroups } from './EntryFieldGroups';
@@ -26,6 +27,7 @@ interface EntryEditorScreenProps {
 
 export function EntryEditorScreen({ draft, isNew }: EntryEditorScreenProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const form = useEntryForm(draft);
   const openPicker = useCigarPicker(form.applyPickerResult);
   const [isImportingPhoto, setIsImportingPhoto] = useState(false);
@@ -45,13 +47,13 @@ export function EntryEditorScreen({ draft, isNew }: EntryEditorScreenProps): Rea
           />
         }
       >
-        <View style={styles.shortcuts}>
+        <View style={[styles.shortcuts, !isTextLarge && styles.row]}>
           <PhotoTile
             form={form}
             isImporting={isImportingPhoto}
             onChangeImporting={setIsImportingPhoto}
           />
-          <Card onPress={openPicker} style={styles.pickerCard}>
+          <Card onPress={openPicker} style={!isTextLarge && styles.pickerCard}>
             <SummaryRow
               title={t('editor.pickFromCatalogue')}
               caption={t('editor.pickCaption')}
@@ -68,6 +70,7 @@ export function EntryEditorScreen({ draft, isNew }: EntryEditorScreenProps): Rea
 }
 
 const styles = StyleSheet.create({
-  shortcuts: { flexDirection: 'row', gap: spacing.md },
+  shortcuts: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   pickerCard: { flex: 1, justifyContent: 'center' },
 });

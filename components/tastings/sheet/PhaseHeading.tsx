@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { Phase } from '@/services/tastings/phases';
 
 const ARTICLE_IDS: Record<Phase, string> = {
@@ -26,10 +27,11 @@ interface PhaseHeadingProps {
 
 export function PhaseHeading({ phase, score, onClearScore }: PhaseHeadingProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const phaseName = t(`phases.${phase}.name`);
 
   return (
-    <View style={styles.heading}>
+    <View style={isTextLarge ? styles.column : styles.row}>
       <Touchable
         role="link"
         aria-label={t('sheet.guideLabel', { phaseName })}
@@ -66,7 +68,8 @@ export function PhaseHeading({ phase, score, onClearScore }: PhaseHeadingProps):
 }
 
 const styles = StyleSheet.create({
-  heading: {
+  column: { marginBottom: spacing.sm },
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
@@ -74,6 +77,6 @@ const styles = StyleSheet.create({
   },
   control: { minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 6 },
   clearButton: { minWidth: sizes.touchTarget, justifyContent: 'center' },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.sm },
   name: { flexShrink: 1 },
 });

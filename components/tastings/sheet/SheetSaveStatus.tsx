@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LeaveGuard } from '@/components/ui/navigation/LeaveGuard';
@@ -19,7 +19,7 @@ export function SheetSaveStatus({ sheet }: { sheet: SheetStore }): ReactElement 
   return (
     <>
       {hasSaveFailed && (
-        <View style={styles.notice}>
+        <ScrollView style={styles.frame} contentContainerStyle={styles.notice}>
           <Notice
             icon="warning"
             tone="danger"
@@ -27,7 +27,7 @@ export function SheetSaveStatus({ sheet }: { sheet: SheetStore }): ReactElement 
             message={t('sheet.saveFailedMessage')}
             action={{ label: t('common.tryAgain'), onPress: sheet.retrySave }}
           />
-        </View>
+        </ScrollView>
       )}
       <LeaveGuard hasUnsavedChanges={hasSaveFailed || hasOversizedText} />
     </>
@@ -35,5 +35,7 @@ export function SheetSaveStatus({ sheet }: { sheet: SheetStore }): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  // At large text sizes the notice would otherwise push the unsaved notes off the screen.
+  frame: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
   notice: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

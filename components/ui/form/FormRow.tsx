@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { FieldError } from './FieldError';
 
@@ -14,13 +15,15 @@ interface FormRowProps {
 
 /** A row of a form `Group`: the label, the control at the trailing edge, and the error below. */
 export function FormRow({ label, error, children }: FormRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
+
   return (
     <>
       <View style={styles.row}>
         <AppText color={error ? 'danger' : 'textSecondary'} style={styles.label}>
           {label}
         </AppText>
-        <View style={styles.control}>{children}</View>
+        <View style={[styles.control, isTextLarge && styles.fullWidth]}>{children}</View>
       </View>
       <FieldError message={error} />
     </>
@@ -37,7 +40,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   label: { flexShrink: 1 },
-  // Wraps onto its own line when large text leaves it less than its basis.
+  // Wraps onto its own line when a long label leaves it less than its basis.
   control: {
     flexGrow: 1,
     flexBasis: '40%',
@@ -46,4 +49,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
+  fullWidth: { flexBasis: '100%' },
 });
