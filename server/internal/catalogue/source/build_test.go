@@ -1,8 +1,6 @@
 package source
 
 import (
-	"bytes"
-	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -12,14 +10,14 @@ import (
 )
 
 func encodeFixture(f fixture) []byte {
-	f.tb.Helper()
+	f.t.Helper()
 	data, err := catalogue.Encode(f.buildCatalogue())
-	require.NoError(f.tb, err)
+	require.NoError(f.t, err)
 	return data
 }
 
-func TestProjectCatalogueMatchesOpenAPISchema(t *testing.T) {
-	data := encodeFixture(loadFixture(t, projectSourceDirectory))
+func TestBuiltCatalogueMatchesOpenAPISchema(t *testing.T) {
+	data := encodeFixture(newFixture(t))
 
 	_, err := catalogue.Decode(data)
 
@@ -27,11 +25,11 @@ func TestProjectCatalogueMatchesOpenAPISchema(t *testing.T) {
 }
 
 func TestBuildIsDeterministic(t *testing.T) {
-	f := loadFixture(t, projectSourceDirectory)
+	f := newFixture(t)
 
 	first, second := encodeFixture(f), encodeFixture(f)
 
-	assert.True(t, bytes.Equal(first, second))
+	assert.Equal(t, first, second)
 }
 
 func TestBuildReadsVersion(t *testing.T) {
@@ -59,23 +57,4 @@ func TestBuildReportsMissingTableWithoutErrorsAtItsReferences(t *testing.T) {
 	delete(f.files, "brands.csv")
 
 	f.assertSingleError("brands.csv: file does not exist")
-}
-
-func BenchmarkBuild(b *testing.B) {
-	for _, scale := range []int{1, 10} {
-		b.Run(fmt.Sprintf("scale=%d", scale), func(b *testing.B) {
-			f := loadFixture(b, projectSourceDirectory)
-			file := f.buildCatalogue()
-			for index := range (scale - 1) * len(file.Cigars) {
-				f.appendRow("cigars.csv", fmt.Sprintf("alfa-%d,CU,Punch,Alfa,No. %[1]d,Toro,,parejo,50,152,CU,,claro,mixed,,,,", index))
-			}
-			for index := range (scale - 1) * len(file.ItalyPrices.Rows) {
-				f.appendRow("italy_prices.csv", fmt.Sprintf("%d,cigar,PUNCH ALFA DE ORO TORO 50X6,20,24000,2026-12-30,", 100_000+index))
-			}
-			b.ReportAllocs()
-			for b.Loop() {
-				encodeFixture(f)
-			}
-		})
-	}
 }

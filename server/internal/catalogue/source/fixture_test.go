@@ -14,24 +14,17 @@ import (
 	"tercio/server/internal/apigen"
 )
 
-const projectSourceDirectory = "../../../../catalogue"
-
-// fixture is an editable copy of a source directory.
+// fixture is an editable copy of testdata/valid.
 type fixture struct {
-	tb    testing.TB
+	t     *testing.T
 	files fstest.MapFS
 }
 
-func newFixture(tb testing.TB) fixture {
-	tb.Helper()
-	return loadFixture(tb, "testdata/valid")
-}
-
-func loadFixture(tb testing.TB, directory string) fixture {
-	tb.Helper()
-	f := fixture{tb: tb, files: fstest.MapFS{}}
-	fsys := os.DirFS(directory)
-	require.NoError(tb, fs.WalkDir(fsys, ".", func(file string, entry fs.DirEntry, err error) error {
+func newFixture(t *testing.T) fixture {
+	t.Helper()
+	f := fixture{t: t, files: fstest.MapFS{}}
+	fsys := os.DirFS("testdata/valid")
+	require.NoError(t, fs.WalkDir(fsys, ".", func(file string, entry fs.DirEntry, err error) error {
 		if err != nil || entry.IsDir() {
 			return err
 		}
@@ -60,23 +53,23 @@ func (f fixture) setCell(file string, line int, column, value string) {
 }
 
 func (f fixture) buildCatalogue() apigen.Catalogue {
-	f.tb.Helper()
+	f.t.Helper()
 	file, err := Build(f.files)
-	require.NoError(f.tb, err)
+	require.NoError(f.t, err)
 	return file
 }
 
 func (f fixture) getBuildErrors() []string {
-	f.tb.Helper()
+	f.t.Helper()
 	_, err := Build(f.files)
-	require.Error(f.tb, err)
+	require.Error(f.t, err)
 	// The first line is the error count.
 	return strings.Split(err.Error(), "\n")[1:]
 }
 
 func (f fixture) assertSingleError(expected string) {
-	f.tb.Helper()
+	f.t.Helper()
 	messages := f.getBuildErrors()
-	require.Len(f.tb, messages, 1)
-	assert.Contains(f.tb, messages[0], expected)
+	require.Len(f.t, messages, 1)
+	assert.Contains(f.t, messages[0], expected)
 }
