@@ -51,12 +51,15 @@ func validateSVG(text string) (int, error) {
 		if err != nil {
 			return offset, fmt.Errorf("not an SVG document: %w", err)
 		}
+		if _, ok := token.(xml.CharData); ok && strings.Contains(text[offset:decoder.InputOffset()], "&") {
+			return offset, errors.New("the app does not decode entities such as &amp;; reword the label")
+		}
 		element, ok := token.(xml.StartElement)
 		if !ok {
 			continue
 		}
 		if !hasRoot && !isScalableRoot(element) {
-			return offset, errors.New("root element must be <svg> with a viewBox attribute")
+			return offset, errors.New(`root element must be <svg> with a viewBox, such as "0 0 360 200"`)
 		}
 		if slices.Contains(unsupportedSVGElements, element.Name.Local) {
 			return offset, fmt.Errorf("element <%s> is not supported", element.Name.Local)
@@ -67,7 +70,14 @@ func validateSVG(text string) (int, error) {
 
 func isScalableRoot(element xml.StartElement) bool {
 	hasViewBox := slices.ContainsFunc(element.Attr, func(attribute xml.Attr) bool {
-		return attribute.Name.Local == "viewBox"
+		return attribute.Name.Local == "viewBox" && hasPositiveSize(attribute.Value)
 	})
 	return element.Name.Local == "svg" && hasViewBox
+}
+
+// The app derives a figure's aspect ratio from the width and height of its viewBox.
+func hasPositiveSize(viewBox string) bool {
+	var x, y, width, height float64
+	_, err := fmt.Sscan(strings.ReplaceAll(viewBox, ",", " "), &x, &y, &width, &height)
+	return err == nil && width > 0 && height > 0
 }

@@ -80,6 +80,9 @@ func TestBuildRejectsInvalidPageOrFigure(t *testing.T) {
 		"empty figure":           {figure, "", ":1:1: not an SVG document"},
 		"unclosed element":       {figure, "<svg viewBox=\"0 0 1 1\">\n<g></svg>", ":2:4: not an SVG document"},
 		"figure without viewBox": {figure, "<svg/>", ":1:1: root element must be <svg> with a viewBox"},
+		"incomplete viewBox":     {figure, `<svg viewBox="360 200"/>`, ":1:1: root element must be <svg> with a viewBox"},
+		"viewBox without height": {figure, `<svg viewBox="0,0,1,0"/>`, ":1:1: root element must be <svg> with a viewBox"},
+		"entity in label":        {figure, "<svg viewBox=\"0 0 1 1\">\n<text>&lt; 65%</text></svg>", ":2:7: the app does not decode"},
 		"figure with script":     {figure, "<svg viewBox=\"0 0 1 1\">\n<script/></svg>", ":2:1: element <script> is not"},
 	}
 	for name, testCase := range cases {
