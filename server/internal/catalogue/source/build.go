@@ -47,6 +47,7 @@ func Build(fsys fs.FS) (apigen.Catalogue, error) {
 	if err := b.errs.Err(); err != nil {
 		return apigen.Catalogue{}, err
 	}
+	sortLists(&b.file)
 	return b.file, nil
 }
 
