@@ -28,8 +28,7 @@ interface MapData {
   markers: MapMarker[];
 }
 
-// The outlines are simplified from Natural Earth's 1:10m countries, which are in the public domain.
-// The markers' coordinates are model-labelled.
+// catalogue/SOURCES.md has the sources and format of countryMaps.json.
 const MAPS_BY_COUNTRY_CODE: Record<string, MapData> = countryMaps;
 
 function Marker({ name, x, y }: MapMarker): ReactElement {
