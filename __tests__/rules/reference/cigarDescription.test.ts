@@ -17,9 +17,9 @@ test.each([
   ],
   [
     'it-IT',
-    'Un sigaro fatto a mano proveniente dalla Repubblica Dominicana, con i lati dritti e la testa arrotondata. ' +
-      'Questo Robusto è lungo 127\u00a0mm e ha un cepo di 50. ' +
-      'La fascia, di colore colorado maduro, è una foglia di Broadleaf che arriva dagli Stati Uniti. ' +
+    'Un sigaro fatto a mano proveniente dalla Repubblica Dominicana, cilindrico e con la testa arrotondata. ' +
+      'Questo Robusto è lungo 127\u00a0mm e ha cepo 50. ' +
+      'La fascia, di colore colorado maduro, è una foglia di Broadleaf che viene dagli Stati Uniti. ' +
       'La stagionatura dura 12 mesi.',
   ],
 ])('composes every known fact in %s', (localeTag, expected) => {
@@ -46,9 +46,9 @@ test('writes one sentence when only the origin and shape are known', () => {
 
 test.each([
   [{ lengthMm: 76 }, 'This cigar is 76\u00a0mm long.', 'Questo sigaro è lungo 76\u00a0mm.'],
-  [{ ringGauge: 38 }, 'This cigar has a ring gauge of 38.', 'Questo sigaro ha un cepo di 38.'],
+  [{ ringGauge: 38 }, 'This cigar has a ring gauge of 38.', 'Questo sigaro ha cepo 38.'],
   [{ colour: 'oscuro' }, 'The wrapper is oscuro in colour.', 'La fascia è di colore oscuro.'],
-  [{ wrapperCountry: 'EC' }, 'The wrapper comes from Ecuador.', 'La fascia arriva dall’Ecuador.'],
+  [{ wrapperCountry: 'EC' }, 'The wrapper comes from Ecuador.', 'La fascia viene dall’Ecuador.'],
   [
     { wrapperVariety: 'Corojo' },
     'The wrapper is Corojo tobacco.',
