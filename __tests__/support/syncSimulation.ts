@@ -175,6 +175,8 @@ function expectSharedPhotos(phone: Phone, phones: Phone[]) {
 /** Runs `steps`, then syncs every phone twice: once to upload, once to see the others' uploads. */
 export async function expectConvergence(phones: Phone[], steps: unknown[]) {
   const simulation: Simulation = { phones, writes: [] };
+  // A first sync discards tombstones, which `expectLatestWrites` would take for lost writes.
+  await syncPhones(...phones);
   for (const step of steps) await runStep(simulation, step);
   await syncPhones(...phones, ...phones);
 

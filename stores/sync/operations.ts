@@ -1,5 +1,5 @@
 import { NetworkError } from '@/services/api/errors';
-import { needsConsent, START_POSITION } from '@/services/sync/syncMeta';
+import { START_POSITION } from '@/services/sync/syncMeta';
 import type { SyncOperation } from '@/services/sync/syncResult';
 
 import { downloadPhotos } from './downloadPhotos';
@@ -41,11 +41,9 @@ const OPERATIONS = { syncNow: runSync, upload: runUpload, download: runDownload 
 
 async function assignRecords(run: SyncRun, userId: string): Promise<void> {
   await resetSyncState(run);
-  // Both accounts can hold a record with the same id, and a delete applies only to its own.
-  if (needsConsent(run.meta.getState(), userId)) {
-    await discardTombstones(run.tastings);
-    await discardTombstones(run.listItems);
-  }
+  // A tombstone holds its record's content, and would delete a record of `userId` with the same id.
+  await discardTombstones(run.tastings);
+  await discardTombstones(run.listItems);
   await run.meta.update(() => ({ userId, lastSyncAt: null }));
 }
 

@@ -69,6 +69,27 @@ test.each(['syncNow', 'upload', 'download'] as const)(
   },
 );
 
+test('an entry deleted before the first sync is not uploaded', async () => {
+  const [phone] = await createPhones(1);
+  await phone.tastings.deleteTasting(await addTasting(phone));
+
+  await syncPhones(phone);
+
+  expect((await fetchServerArchive(phone)).tastings).toEqual([]);
+});
+
+test('Undo of a delete that preceded the first sync uploads the entry', async () => {
+  const [phone] = await createPhones(1);
+  const id = await addTasting(phone);
+  await phone.tastings.deleteTasting(id);
+  await syncPhones(phone);
+  await phone.tastings.restoreTasting(id);
+
+  await syncPhones(phone);
+
+  expect((await fetchServerArchive(phone)).tastings).toMatchObject([{ id, deleted: false }]);
+});
+
 test('consent sends no deleted entry to the new account', async () => {
   const { phone, id } = await createPhonesWithTasting();
   await phone.tastings.deleteTasting(id);
