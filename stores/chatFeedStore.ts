@@ -48,11 +48,12 @@ export function createChatFeedStore(
 
   function mergePolledPage(page: ChatPage): void {
     const { timeline, history } = store.getState();
-    const isLatestPage = cursor === undefined || hasRepeatedMessages(timeline, page);
+    const wasServerRestored = hasRepeatedMessages(timeline, page);
+    const isLatestPage = cursor === undefined || wasServerRestored;
     cursor = page.cursor;
     store.setState({
       connection: 'online',
-      timeline: appendPage(isLatestPage ? EMPTY_TIMELINE : timeline, page),
+      timeline: appendPage(wasServerRestored ? EMPTY_TIMELINE : timeline, page),
       history: isLatestPage ? getHistoryBefore(page) : history,
     });
   }

@@ -63,6 +63,18 @@ test('a sent message takes its position in the order of the server', async () =>
   expect(describeRows(room)).toEqual(['Earlier', 'Mine']);
 });
 
+test('a message sent while the room loads stays when the first page arrives', async () => {
+  const { services, client, room } = await createChatPhone(createFakeServices());
+  const firstPage = services.server.chat.getPage({});
+  jest.spyOn(client, 'getChatMessages').mockReturnValueOnce(delay(1000).then(() => firstPage));
+  room.feed.startPolling();
+
+  await sendMessages(room, 'Mine');
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(describeRows(room)).toEqual(['Mine']);
+});
+
 test('the latest page of a restored server replaces the messages', async () => {
   const { client, room, messages } = await enterRoom(3);
   jest
