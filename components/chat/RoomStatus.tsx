@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -21,7 +21,11 @@ export function RoomPlaceholder({ feed }: { feed: ChatFeedStore }): ReactElement
   const connection = useStore(feed, (state) => state.connection);
 
   return (
-    <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.placeholder}>
+    <ScrollView
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.placeholder}
+    >
       {connection === 'connecting' && <LoadingState label={t('chat.loading')} />}
       {connection === 'online' && (
         <EmptyState icon="chat" title={t('chat.empty.title')} message={t('chat.empty.message')} />
@@ -38,10 +42,20 @@ export function RoomPlaceholder({ feed }: { feed: ChatFeedStore }): ReactElement
   );
 }
 
+/** A scroll view shrinks, so with large text it cannot push the composer behind the keyboard. */
+function Banner(props: ComponentProps<typeof Notice>): ReactElement {
+  const styles = useStyles();
+
+  return (
+    <ScrollView alwaysBounceVertical={false} style={styles.banner}>
+      <Notice {...props} />
+    </ScrollView>
+  );
+}
+
 /** Stays above the list while polls fail or the user is banned. */
 export function RoomNotice({ room }: { room: ChatRoom }): ReactElement | null {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { supportEmail } = useServices();
   const connection = useStore(room.feed, (state) => state.connection);
   const isBanned = useStore(room.account, ({ outbox }) =>
@@ -50,31 +64,31 @@ export function RoomNotice({ room }: { room: ChatRoom }): ReactElement | null {
 
   if (connection === 'offline' || connection === 'serverError') {
     return (
-      <View style={styles.notice}>
-        <Notice
-          icon={FAILURE_ICONS[connection]}
-          title={t(`chat.${connection}.title`)}
-          message={t(`chat.${connection}.message`)}
-        />
-      </View>
+      <Banner
+        icon={FAILURE_ICONS[connection]}
+        title={t(`chat.${connection}.title`)}
+        message={t(`chat.${connection}.message`)}
+      />
     );
   }
   if (!isBanned) return null;
   return (
-    <View style={styles.notice}>
-      <Notice
-        icon="block"
-        tone="danger"
-        title={t('chat.banned.title')}
-        message={
-          supportEmail ? t('chat.banned.appeal', { supportEmail }) : t('chat.banned.message')
-        }
-      />
-    </View>
+    <Banner
+      icon="block"
+      tone="danger"
+      title={t('chat.banned.title')}
+      message={supportEmail ? t('chat.banned.appeal', { supportEmail }) : t('chat.banned.message')}
+    />
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   placeholder: { paddingHorizontal: spacing.lg, paddingTop: spacing.xxl },
-  notice: { paddingHorizontal: spacing.xs, backgroundColor: colors.surface },
+  banner: {
+    flexGrow: 0,
+    paddingHorizontal: spacing.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.separator,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -74,6 +74,20 @@ test('conversation', async ({ app, page }) => {
   await app.captureScreen('chat/offline-with-long-draft');
 });
 
+test('a notice leaves the composer in the space above a keyboard', async ({ app, page }) => {
+  const postMessage = await stubRoom(page);
+  postMessage('maduro_fan', 'Good evening');
+  await openChat(app);
+  await page.getByText('Good evening').waitFor();
+  await page.route(MESSAGES_URL, (route) => route.abort());
+  await app.typeText('Write a message', 'Cedar, cocoa and a little pepper. '.repeat(14));
+  await page.getByText('Chat unavailable offline').waitFor();
+
+  await page.setViewportSize({ width: 320, height: 310 });
+
+  await expect(page.getByRole('button', { name: 'Send' })).toBeInViewport({ ratio: 1 });
+});
+
 test('states without messages', async ({ app, page }) => {
   await page.route(MESSAGES_URL, noop);
   await openChat(app);
