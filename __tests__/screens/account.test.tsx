@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import { ApiError } from '@/services/api/errors';
 
@@ -75,6 +76,17 @@ test('signing in offline says so and keeps the input', async () => {
 
   expect(screen.getByText('The server can’t be reached')).toBeVisible();
   expect(screen.getByLabelText('Password')).toHaveDisplayValue(ACCOUNT.password);
+});
+
+test('opening the keyboard removes the failure notice', async () => {
+  const { network } = await renderApp({ url: '/sign-in' });
+  await typeCredentials(ACCOUNT);
+  network.setOnline(false);
+  await pressButton('Sign in');
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 260 } }));
+
+  expect(screen.queryByText('The server can’t be reached')).toBeNull();
 });
 
 test('the password is hidden until the user shows it', async () => {

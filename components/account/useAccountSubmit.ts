@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -24,6 +24,12 @@ export function useAccountSubmit<Values extends FieldValues>(
   const { crashReporter } = useServices();
   const [failure, setFailure] = useState<FormFailure | null>(null);
   const { isSubmitting } = form.formState;
+
+  useEffect(() => {
+    // In a footer above the keyboard, the failure would cover the focused field of a small phone.
+    const subscription = Keyboard.addListener('keyboardDidShow', () => setFailure(null));
+    return () => subscription.remove();
+  }, []);
 
   function showFailure(formFailure: FormFailure): void {
     Keyboard.dismiss();
