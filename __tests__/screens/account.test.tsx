@@ -155,6 +155,20 @@ test('deleting the account returns to Settings, signed out', async () => {
   expect(screen.getByText('Sign in or create an account')).toBeVisible();
 });
 
+test('a deletion that ends under another screen still returns to Settings', async () => {
+  await renderApp({ url: '/settings', account: ACCOUNT });
+  await pressButton('Delete account');
+  await typeText('Password', ACCOUNT.password);
+  fireEvent.press(screen.getByRole('button', { name: 'Delete my account' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Forgot password?' }));
+  await advanceTime();
+  expect(screen).toHavePathname('/forgot-password');
+
+  await pressButton('Back');
+
+  expect(screen).toHavePathname('/settings');
+});
+
 test('the journal stays on the phone after the account is deleted', async () => {
   const services = await renderApp({
     url: '/settings',

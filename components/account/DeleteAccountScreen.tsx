@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -13,11 +14,12 @@ import { SignInPrompt } from './SignInPrompt';
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
   const { session, hasExpired } = useStore(useStores().session);
+  const isFocused = useIsFocused();
   const hasNoAccount = !session && !hasExpired;
 
   useEffect(() => {
-    if (hasNoAccount) goBack();
-  }, [hasNoAccount]);
+    if (hasNoAccount && isFocused) goBack();
+  }, [hasNoAccount, isFocused]);
 
   return (
     <Screen title={t('account.delete.action')}>
