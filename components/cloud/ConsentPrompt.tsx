@@ -7,14 +7,12 @@ import { Footnote } from '@/components/ui/Footnote';
 import { Notice } from '@/components/ui/Notice';
 import { StatTiles } from '@/components/ui/StatTiles';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useStores } from '@/hooks/useStores';
 
 /** Asks before this phone's records go to an account other than the one they were synced with. */
 export function ConsentPrompt({ email }: { email: string }): ReactElement {
   const { t, formatNumber } = useFormatter();
   const { sync, session, tastings, listItems } = useStores();
-  const handleSaveError = useSaveErrorHandler();
   const { activeOperation, lastResult } = useStore(sync);
   const tastingCount = useStore(tastings, (state) => state.liveCount);
   const listItemCount = useStore(listItems, (state) => state.liveCount);
@@ -43,11 +41,7 @@ export function ConsentPrompt({ email }: { email: string }): ReactElement {
         isBusy={activeOperation !== null}
         onPress={sync.syncWithConsent}
       />
-      <Button
-        variant="tonal"
-        label={t('cloud.consent.signOut')}
-        onPress={() => session.signOut().catch(handleSaveError)}
-      />
+      <Button variant="tonal" label={t('cloud.consent.signOut')} onPress={session.signOut} />
       <Footnote>{t('cloud.consent.footnote')}</Footnote>
     </>
   );
