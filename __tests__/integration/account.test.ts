@@ -48,3 +48,9 @@ test('a deleted account cannot sign in', async () => {
 
   await expect(session.signIn(account)).rejects.toThrow('invalid_credentials');
 });
+
+test('the portal address that the app shows leads to the sign-in page', async () => {
+  const response = await fetch(api.portalUrl);
+
+  expect(new URL(response.url).pathname).toBe('/portal/login');
+});

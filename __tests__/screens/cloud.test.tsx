@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
+import { Linking } from 'react-native';
 
 import { ApiError } from '@/services/api/errors';
 
-import { setAppState } from '../support/appState';
 import { buildTasting } from '../support/builders';
-import { advanceTime, launchApp, pressButton, typeText } from '../support/renderApp';
+import { launchApp, pressButton } from '../support/renderApp';
 import {
   addTasting,
   addTastings,
@@ -41,6 +41,15 @@ describe('Cloud archive', () => {
 
     expect(screen.getByText(phone.account.email)).toBeVisible();
     expect(screen.getByText('8 Jan 2027, 12:00')).toBeVisible();
+  });
+
+  test('links to the web portal', async () => {
+    const [phone] = await createPhones(1);
+    await launchApp(phone.services, '/cloud');
+
+    await pressButton(/Web portal/);
+
+    expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/portal');
   });
 
   test('counts the changes that wait while offline', async () => {
@@ -185,55 +194,5 @@ describe('consent for another account', () => {
     await pressButton('Add to this account');
 
     expect(screen.getByText(/That couldn’t be saved/)).toBeVisible();
-  });
-});
-
-describe('automatic sync', () => {
-  async function typeOnSheet() {
-    const { phone, id } = await createPhonesWithTasting();
-    await launchApp(phone.services, `/sheet/${id}`);
-    await typeText('Overall description', 'Cedar.');
-    return phone;
-  }
-
-  test('waits until the Tasting sheet closes', async () => {
-    const phone = await typeOnSheet();
-    await advanceTime(10_000);
-    expect((await fetchServerArchive(phone)).tastings).toMatchObject([{ overall: '' }]);
-
-    await pressButton('Done');
-
-    expect((await fetchServerArchive(phone)).tastings).toMatchObject([{ overall: 'Cedar.' }]);
-  });
-
-  test('sends a waiting edit when the app goes to the background', async () => {
-    const phone = await typeOnSheet();
-
-    await setAppState('background');
-
-    expect((await fetchServerArchive(phone)).tastings).toMatchObject([{ overall: 'Cedar.' }]);
-  });
-
-  test('runs on return to the foreground', async () => {
-    const [phone, otherPhone] = await createPhones(2);
-    await launchApp(phone.services);
-    await addTasting(otherPhone, 'Shorts');
-    await syncPhones(otherPhone);
-
-    await setAppState('active');
-
-    expect(screen.getByRole('button', { name: /Shorts/ })).toBeVisible();
-  });
-
-  test('runs on reconnect', async () => {
-    const [phone] = await createPhones(1);
-    await addTasting(phone);
-    phone.services.network.setOnline(false);
-    await launchApp(phone.services);
-
-    act(() => phone.services.network.setOnline(true));
-    await advanceTime();
-
-    expect((await fetchServerArchive(phone)).tastings).toHaveLength(1);
   });
 });

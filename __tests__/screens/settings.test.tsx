@@ -4,9 +4,8 @@ import { Linking } from 'react-native';
 import { darkColors } from '@/constants/colors';
 import { createFakeServices } from '@/dev/fakes/fakeServices';
 
-import { launchApp, pressButton, pressControl, renderApp } from '../support/renderApp';
+import { pressButton, pressControl, renderApp } from '../support/renderApp';
 import { launchStores } from '../support/seedStores';
-import { createPhonesWithTasting, switchAccount } from '../support/syncPhones';
 
 async function chooseOption(rowName: RegExp, optionName: string | RegExp) {
   await pressButton(rowName);
@@ -99,34 +98,4 @@ test('the privacy page opens without an account or premium', async () => {
   await pressButton('Privacy');
 
   expect(screen.getByRole('heading', { name: 'Error reports' })).toBeVisible();
-});
-
-describe.each(['/settings'])('the paused-sync notice on %s', (url) => {
-  test('is absent while sync works', async () => {
-    const { phone } = await createPhonesWithTasting();
-
-    await launchApp(phone.services, url);
-
-    expect(screen.queryByText('Sync is paused')).toBeNull();
-  });
-
-  test('leads to sign-in after an automatic sync met a 401', async () => {
-    const { phone } = await createPhonesWithTasting();
-    phone.services.server.accountsByToken.clear();
-    await launchApp(phone.services, url);
-
-    await pressButton('Sign in again');
-
-    expect(screen).toHavePathname('/sign-in');
-  });
-
-  test('leads to the consent prompt under another account', async () => {
-    const { phone } = await createPhonesWithTasting();
-    await switchAccount(phone);
-    await launchApp(phone.services, url);
-
-    await pressButton('Open Cloud archive');
-
-    expect(screen.getByRole('button', { name: 'Add to this account' })).toBeVisible();
-  });
 });

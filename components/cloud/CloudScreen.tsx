@@ -15,6 +15,7 @@ import { needsConsent } from '@/services/sync/syncMeta';
 
 import { ActivityGroup } from './ActivityGroup';
 import { ConsentPrompt } from './ConsentPrompt';
+import { PortalRow } from './PortalRow';
 import { RefusalGroup } from './RefusalGroup';
 import { SyncButtons } from './SyncButtons';
 import { SyncNotices } from './SyncNotices';
@@ -50,6 +51,7 @@ function CloudBody(): ReactElement {
           caption={session.user.email}
           onPress={() => router.navigate('/settings')}
         />
+        <PortalRow />
       </Group>
       <Footnote>{t('cloud.footnote')}</Footnote>
     </>

@@ -65,6 +65,7 @@ export function createFakeApi(server: FakeServer, network: NetworkMonitor): ApiC
   }
 
   return {
+    portalUrl: 'https://example.com/portal',
     async getCatalogue() {
       await assertOnline(network);
       return server.catalogueText;

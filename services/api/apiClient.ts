@@ -4,6 +4,8 @@ import { createSessionClient, type SessionClient, type SessionOptions } from './
 
 /** The calls that need no session. Each rejects with a `NetworkError` or an `ApiError`. */
 export interface ApiClient {
+  /** The address of the web portal, which the same server hosts. */
+  portalUrl: string;
   /** Resolves to the unvalidated JSON text of a newer catalogue, or null if there is none. */
   getCatalogue: (currentVersion: number) => Promise<string | null>;
   createCigarReport: (report: CigarReport) => Promise<void>;
@@ -17,6 +19,8 @@ export function createApiClient(baseUrl: string | undefined): ApiClient {
   const http = createHttpClient(baseUrl);
 
   return {
+    portalUrl: http.getUri({ url: '/portal' }),
+
     async getCatalogue(currentVersion) {
       const response = await http.get<string>('/catalogue', {
         params: { version: currentVersion },
