@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { router } from 'expo-router';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { createFakeServices } from '@/dev/fakes/fakeServices';
 import { ApiError } from '@/services/api/errors';
@@ -90,6 +90,19 @@ test('the composer counts characters near the limit', async () => {
   await typeText('Write a message', '🍂'.repeat(480));
 
   expect(screen.getByText('20 characters left')).toBeVisible();
+});
+
+test('sending lowers the height limit of the composer', async () => {
+  await renderChat();
+  const getMaxHeight = () =>
+    StyleSheet.flatten(screen.getByLabelText('Write a message').props.style).maxHeight;
+  await typeText('Write a message', 'One\nTwo\nThree');
+  const draftMaxHeight = getMaxHeight();
+
+  await pressButton('Send');
+  await pressButton('Accept and send');
+
+  expect(getMaxHeight()).toBeLessThan(draftMaxHeight);
 });
 
 test('a draft past the limit cannot be sent', async () => {

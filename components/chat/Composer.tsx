@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { AppText } from '@/components/ui/AppText';
@@ -31,6 +31,9 @@ export function Composer({ composer, onSend }: ComposerProps): ReactElement {
   const draft = useStore(composer, (state) => state.draft);
   const remainingCount = countRemainingCharacters(draft);
   const isTooLong = remainingCount < 0;
+  // When `value` is cleared, iOS measures the previous text, so the input would stay tall.
+  const singleLineHeight = sizes.touchTarget * Math.max(1, useWindowDimensions().fontScale);
+  const maxHeight = draft === '' ? singleLineHeight : MAX_INPUT_HEIGHT;
 
   return (
     <ScreenFooter>
@@ -49,7 +52,7 @@ export function Composer({ composer, onSend }: ComposerProps): ReactElement {
           maxLength={MAX_DRAFT_LENGTH}
           value={draft}
           onChangeText={(text) => composer.setDraft(text).catch(handleSaveError)}
-          style={styles.input}
+          style={[styles.input, { maxHeight }]}
         />
         <Touchable
           aria-label={t('chat.composer.send')}
@@ -69,7 +72,6 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     flex: 1,
     minHeight: sizes.touchTarget,
-    maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     paddingBottom: spacing.md,
