@@ -10,7 +10,7 @@ export interface OverlayProps {
 }
 
 /** Closes the overlay, then runs `action`. */
-export type CloseAndRun = (action: () => void) => void;
+type CloseAndRun = (action: () => void) => void;
 
 interface ModalOverlayProps extends OverlayProps {
   position: 'center' | 'flex-end';
