@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { SyncPausedNotice } from '@/components/cloud/SyncPausedNotice';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { RowAccessory } from '@/components/ui/RowAccessory';
@@ -63,6 +64,7 @@ export function JournalNotices({ tastings }: { tastings: readonly Tasting[] }): 
   return (
     <>
       <UnreadableNotice storeName="tastings" />
+      <SyncPausedNotice />
       <DraftCards />
       {unfinishedTasting && <UnfinishedTastingCard tasting={unfinishedTasting} />}
     </>
