@@ -39,6 +39,8 @@ test('restore on a new phone', async ({ app, page }) => {
   releasePhotos();
   await page.getByText('Up to date').waitFor();
   await app.captureScreen('cloud/up-to-date');
+  await app.scrollToText('Web portal');
+  await app.captureScreen('cloud/account');
 });
 
 test('refusals and failures', async ({ app, page }) => {
@@ -89,4 +91,6 @@ test('another account', async ({ app, page }) => {
   await signIn(app, otherAccount);
   await page.getByText('Add this journal to your account?').waitFor();
   await app.captureScreen('cloud/consent');
+  await app.openApp('/settings');
+  await app.captureScreen('cloud/paused');
 });
