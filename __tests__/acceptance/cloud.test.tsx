@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '@/dev/fakes/fakeServices';
+import { NetworkError } from '@/services/api/errors';
 
 import {
   advanceTime,
@@ -16,8 +17,17 @@ import {
   createPhones,
   createPhonesWithTasting,
   fetchServerArchive,
+  getFakeArchive,
   syncPhones,
+  type Phone,
 } from '../support/syncPhones';
+
+/** Sign-in and reconnect start a sync, which would leave nothing for the button under test. */
+function failNextSync(phone: Phone) {
+  jest.spyOn(getFakeArchive(phone), 'getPage').mockImplementationOnce(() => {
+    throw new NetworkError('request dropped');
+  });
+}
 
 test('check 9: signing in on a fresh install and tapping Download brings entries and photos', async () => {
   const [oldPhone] = await createPhones(1);
@@ -26,6 +36,7 @@ test('check 9: signing in on a fresh install and tapping Download brings entries
   await syncPhones(oldPhone);
   const services = createFakeServices(oldPhone.services.server);
   await renderApp({ services, isPremium: true, url: '/cloud' });
+  failNextSync(oldPhone);
 
   await pressButton('Sign in');
   await typeText('E-mail', oldPhone.account.email);
@@ -53,6 +64,7 @@ test('check 10: an offline edit goes from dirty to synced, and the server has it
   await pressControl('tab', 'Other');
   await pressButton(/Cloud archive/);
   expect(screen.getByText('Offline — will sync later')).toBeVisible();
+  failNextSync(phone);
 
   act(() => network.setOnline(true));
   await advanceTime();
