@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { PROJECT_ROOT, startHttpProcess, type HttpProcess } from './processes';
 
 const BINARY_PATH = path.join(PROJECT_ROOT, 'build/tercio');
-const JWT_SECRET = 'for-development-and-tests-only-0123456789';
+export const JWT_SECRET = 'for-development-and-tests-only-0123456789';
 
 const executeFile = promisify(execFile);
 
