@@ -1,3 +1,5 @@
+import { isBefore } from 'date-fns';
+
 import type { Formatter } from '@/services/locale/formatter';
 import type { Services } from '@/services/services';
 import { pickEditedFields, type EntryDraft } from '@/services/tastings/entryDraft';
@@ -95,7 +97,12 @@ export async function saveEntry(
     await tastings.updateRecord(tastingId, () => pickEditedFields(draft, fields));
   } else {
     await tastings.addTasting(tastingId, fields);
-    if (listItemId) await listItems.consumeItem(listItemId);
+  }
+
+  // On a retry, a row that is older than the tasting has not been consumed yet.
+  const listItem = listItems.getLiveRecord(listItemId ?? '');
+  if (listItem && (!existing || isBefore(listItem.updatedAt, existing.createdAt))) {
+    await listItems.consumeItem(listItem.id);
   }
   await drafts.removeDraft(tastingId);
 }
