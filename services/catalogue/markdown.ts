@@ -11,6 +11,11 @@ export type MarkdownBlock =
   | { kind: 'list'; items: { marker: string; spans: TextSpan[] }[] }
   | { kind: 'figure'; fileName: string; caption: string };
 
+/** Joins wrapped source lines, and keeps a number on the line of its unit with a no-break space. */
+function normalizeSpaces(text: string): string {
+  return text.replaceAll('\n', ' ').replace(/(\d) (mm|cm|°C)\b/g, '$1\u00a0$2');
+}
+
 function convertToSpans(tokens: Token[] = [], emphasis: TextSpan['emphasis'] = 'none'): TextSpan[] {
   return tokens.flatMap((token) => {
     switch (token.type) {
@@ -25,7 +30,7 @@ function convertToSpans(tokens: Token[] = [], emphasis: TextSpan['emphasis'] = '
       case 'paragraph':
       case 'text':
         if (token.tokens) return convertToSpans(token.tokens, emphasis);
-        return { text: unescape(token.text).replaceAll('\n', ' '), emphasis };
+        return { text: normalizeSpaces(unescape(token.text)), emphasis };
       case 'escape':
         return { text: token.text, emphasis };
       default:

@@ -19,6 +19,7 @@ test.each([
   ['the *lector*', [buildSpan('the '), buildSpan('lector', 'italic')]],
   ['***ligero***', [buildSpan('ligero', 'bold')]],
   ['a wrapped\nline', [buildSpan('a wrapped line')]],
+  ['3 mm at 18 °C for 2 days', [buildSpan('3\u00a0mm at 18\u00a0°C for 2 days')]],
   ['one\\\ntwo', [buildSpan('one'), buildSpan('\n'), buildSpan('two')]],
   ['Hammer &amp; Sickle & 5 < 6', [buildSpan('Hammer & Sickle & 5 < 6')]],
   ['\\*', [buildSpan('*')]],
