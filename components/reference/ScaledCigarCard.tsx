@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CigarIllustration } from '@/components/catalogue/CigarIllustration';
 import { AppText } from '@/components/ui/AppText';
@@ -7,6 +7,9 @@ import { Card } from '@/components/ui/Card';
 import { CedarBackdrop } from '@/components/ui/CedarBackdrop';
 import { radius, spacing } from '@/constants/theme';
 import type { DrawableCigar } from '@/services/illustration/cigarGeometry';
+
+// At large text sizes the value wraps below the title, whose words would otherwise break.
+const MIN_TITLE_WIDTH = 116;
 
 interface ScaledCigarCardProps {
   cigar: DrawableCigar;
@@ -28,10 +31,12 @@ export function ScaledCigarCard({
   tag,
   onPress,
 }: ScaledCigarCardProps): ReactElement {
+  const flexBasis = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
+
   return (
     <Card onPress={onPress}>
       <View style={styles.heading}>
-        <AppText variant="cardTitle" style={styles.title}>
+        <AppText variant="cardTitle" style={[styles.title, { flexBasis }]}>
           {title}
         </AppText>
         {tag}
@@ -58,6 +63,6 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  title: { flexGrow: 1, flexBasis: '45%' },
+  title: { flexGrow: 1, flexShrink: 1 },
   backdrop: { minHeight: 0, padding: spacing.xs, borderRadius: radius.tile },
 });
