@@ -1,10 +1,13 @@
 package httpapi_test
 
 import (
+	"errors"
+	"io"
 	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"tercio/server/internal/apigen"
 	"tercio/server/internal/backend/backendtest"
@@ -34,6 +37,35 @@ func TestDeleteAccountRevokesTheToken(t *testing.T) {
 	anna.deleteAccount(t)
 
 	requireError(t, anna.send(t, "GET /archive", nil), http.StatusUnauthorized, "unauthorized")
+}
+
+func TestRequestInProgressReturns401AfterItsAccountIsDeleted(t *testing.T) {
+	t.Parallel()
+	fixture := backendtest.New(t)
+	bodiesByRoute := map[string][]byte{
+		"PUT /archive":        []byte(`{"tastings": [], "listItems": []}`),
+		"POST /chat/messages": []byte(`{"id": "00000000-0000-4000-8000-000000000001", "text": "Good evening"}`),
+
+		"PUT /media/00000000-0000-4000-8000-000000000001.jpg": backendtest.EncodeJPEG(t, 8),
+	}
+	for route, body := range bodiesByRoute {
+		t.Run(route, func(t *testing.T) {
+			t.Parallel()
+			anna := newSignedInClient(t, fixture).withHeader("If-Match", `"any"`)
+			bodyReader, bodyWriter := io.Pipe()
+			statuses := make(chan int)
+			anna.sendAsync(t, route, bodyReader, statuses)
+			// Write returns once the handler reads the body, which is after it has accepted the session.
+			_, err := bodyWriter.Write(body[:1])
+			require.NoError(t, err)
+
+			anna.deleteAccount(t)
+			_, err = bodyWriter.Write(body[1:])
+			require.NoError(t, errors.Join(err, bodyWriter.Close()))
+
+			assert.Equal(t, http.StatusUnauthorized, <-statuses)
+		})
+	}
 }
 
 func TestDeleteAccountRemovesOnlyThatUsersRows(t *testing.T) {

@@ -71,6 +71,10 @@ func (a *api) writeRequestError(w http.ResponseWriter, r *http.Request, err erro
 
 func (a *api) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	status, body := describeError(err)
+	if status == http.StatusInternalServerError && a.isSessionRevoked(r.Context()) {
+		// Deleting an account removes rows that its requests in progress rely on.
+		status, body = describeError(account.ErrInvalidSession)
+	}
 	isClientConnected := r.Context().Err() == nil
 	if status >= http.StatusInternalServerError && isClientConnected {
 		a.logger.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "status", status, "error", err)

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"cmp"
 	"context"
+	"errors"
 	"net/http"
 	"strings"
 
@@ -79,6 +80,16 @@ func getBearerToken(r *http.Request) string {
 		return ""
 	}
 	return token
+}
+
+// isSessionRevoked reports whether the request's session has ended since identifyCaller accepted it.
+func (a *api) isSessionRevoked(ctx context.Context) bool {
+	session, hasSession := ctx.Value(sessionKey{}).(account.Session)
+	if !hasSession {
+		return false
+	}
+	_, err := a.backend.Accounts.Authenticate(ctx, session.Token)
+	return errors.Is(err, account.ErrInvalidSession)
 }
 
 // getSession panics on a public route.
