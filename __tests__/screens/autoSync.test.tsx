@@ -61,7 +61,7 @@ describe('automatic sync', () => {
   });
 });
 
-describe.each(['/settings'])('the paused-sync notice on %s', (url) => {
+describe.each(['/', '/settings'])('the paused-sync notice on %s', (url) => {
   test('is absent while sync works', async () => {
     const { phone } = await createPhonesWithTasting();
 
@@ -89,4 +89,15 @@ describe.each(['/settings'])('the paused-sync notice on %s', (url) => {
 
     expect(screen.getByRole('button', { name: 'Add to this account' })).toBeVisible();
   });
+});
+
+test('Cloud archive opened from My Cigars goes back to the Other tab’s root', async () => {
+  const { phone } = await createPhonesWithTasting();
+  await switchAccount(phone);
+  await launchApp(phone.services);
+  await pressButton('Open Cloud archive');
+
+  await pressButton('Back');
+
+  expect(screen).toHavePathname('/other');
 });

@@ -91,6 +91,6 @@ test('another account', async ({ app, page }) => {
   await signIn(app, otherAccount);
   await page.getByText('Add this journal to your account?').waitFor();
   await app.captureScreen('cloud/consent');
-  await app.openApp('/settings');
+  await app.openApp('/');
   await app.captureScreen('cloud/paused');
 });

@@ -1,3 +1,4 @@
+import { interceptRequests } from '@/__tests__/support/interceptRequests';
 import {
   addTasting,
   createPhonesWithTasting,
@@ -8,7 +9,6 @@ import {
   switchAccount,
   syncPhones,
 } from '@/__tests__/support/syncPhones';
-import { interceptRequests } from '@/__tests__/support/interceptRequests';
 
 /** `phone` failed to load the synced tasting `id`. `recoverRecord` restarts it with that intact. */
 async function createPhonesWithUnreadableTasting() {
