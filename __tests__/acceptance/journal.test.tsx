@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTasting } from '../support/builders';
+import { createServicesWithPackPrice } from '../support/catalogueServices';
 import {
   addTasting,
   chooseDate,
@@ -35,7 +36,7 @@ test('check 2: deleting an entry frees a slot', async () => {
 });
 
 test('check 3: a catalogue cigar fills in the entry, which stays editable', async () => {
-  await renderApp({ url: '/editor' });
+  await renderApp({ url: '/editor', services: createServicesWithPackPrice(25, 55000) });
 
   await pickCigar('partagas serie d no 4', /Serie D No\. 4/);
 
