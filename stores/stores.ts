@@ -2,7 +2,7 @@ import type { Services } from '@/services/services';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '@/services/settings/settings';
 
 import { createCatalogueStore, type CatalogueStore } from './catalogueStore';
-import { createChatPreferencesStore, type ChatPreferencesStore } from './chatPreferencesStore';
+import { createChatPreferencesStore, type ChatPreferencesStore } from './chat/chatPreferencesStore';
 import { createCigarReportStore, type CigarReportStore } from './cigarReportStore';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { createEntitlementStore, type EntitlementStore } from './entitlementStore';

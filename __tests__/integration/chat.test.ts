@@ -2,7 +2,7 @@ import { createFakeServices } from '@/dev/fakes/fakeServices';
 import { runStaffCommand } from '@/dev/scripts/server';
 import { startTestBackend, type TestBackend } from '@/dev/scripts/testBackend';
 import { createApiClient } from '@/services/api/apiClient';
-import type { ChatRoom } from '@/stores/chatRoom';
+import type { ChatRoom } from '@/stores/chat/chatRoom';
 
 import { createChatPhone, describeRows, getRows, sendMessages } from '../support/chatSteps';
 

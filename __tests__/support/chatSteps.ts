@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { FakeServices } from '@/dev/fakes/fakeServices';
 import { listChatRows } from '@/services/chat/chatRows';
 import type { Services } from '@/services/services';
-import { createChatRoom, type ChatRoom } from '@/stores/chatRoom';
+import { createChatRoom, type ChatRoom } from '@/stores/chat/chatRoom';
 import type { Stores } from '@/stores/stores';
 
 import { buildAccount } from './builders';

@@ -12,7 +12,7 @@ import { radius, sizes, spacing } from '@/constants/theme';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { canSendDraft, countRemainingCharacters } from '@/services/chat/messageText';
-import type { ChatComposerStore } from '@/stores/chatComposerStore';
+import type { ChatComposerStore } from '@/stores/chat/chatComposerStore';
 
 const COUNTER_THRESHOLD = 50;
 // Far above a message's limit, so that a long paste can be shortened. It bounds the stored draft.

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
-import type { ChatFeedStore } from '@/stores/chatFeedStore';
+import type { ChatFeedStore } from '@/stores/chat/chatFeedStore';
 
 /** Heads the list while older messages remain on the server. */
 export function HistoryStatus({ feed }: { feed: ChatFeedStore }): ReactElement | null {

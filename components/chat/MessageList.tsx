@@ -3,7 +3,7 @@ import { FlatList, Keyboard, StyleSheet, View, type NativeScrollEvent } from 're
 
 import { spacing } from '@/constants/theme';
 import { countUnreadRows, type ChatRow } from '@/services/chat/chatRows';
-import type { ChatRoom } from '@/stores/chatRoom';
+import type { ChatRoom } from '@/stores/chat/chatRoom';
 
 import { HistoryStatus } from './HistoryStatus';
 import { LatestMessagesButton } from './LatestMessagesButton';

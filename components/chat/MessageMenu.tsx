@@ -6,7 +6,7 @@ import type { OverlayProps } from '@/components/ui/overlay/Overlay';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useStores } from '@/hooks/useStores';
 import type { ChatRow } from '@/services/chat/chatRows';
-import type { ChatRoom } from '@/stores/chatRoom';
+import type { ChatRoom } from '@/stores/chat/chatRoom';
 
 interface MessageMenuProps extends OverlayProps {
   /** Another user's message, or one of the user's own that was not sent. */

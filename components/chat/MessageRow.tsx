@@ -8,7 +8,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatMessageDay, formatMessageTime, type ChatRow } from '@/services/chat/chatRows';
-import type { ChatRoom } from '@/stores/chatRoom';
+import type { ChatRoom } from '@/stores/chat/chatRoom';
 
 import { SendFailure } from './SendFailure';
 

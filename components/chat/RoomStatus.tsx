@@ -9,8 +9,8 @@ import { Notice } from '@/components/ui/Notice';
 import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 import { createThemedStyles } from '@/hooks/useTheme';
-import type { ChatFeedStore } from '@/stores/chatFeedStore';
-import type { ChatRoom } from '@/stores/chatRoom';
+import type { ChatFeedStore } from '@/stores/chat/chatFeedStore';
+import type { ChatRoom } from '@/stores/chat/chatRoom';
 
 const FAILURE_ICONS = { offline: 'offline', serverError: 'warning' } as const;
 

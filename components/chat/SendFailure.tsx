@@ -8,7 +8,7 @@ import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { sizes, spacing } from '@/constants/theme';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import type { ChatRow } from '@/services/chat/chatRows';
-import type { ChatRoom } from '@/stores/chatRoom';
+import type { ChatRoom } from '@/stores/chat/chatRoom';
 
 /** The line under an unsent message. A refused text would be refused again, so it offers Edit. */
 export function SendFailure({ row, room }: { row: ChatRow; room: ChatRoom }): ReactElement {

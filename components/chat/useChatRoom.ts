@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/hooks/useServices';
 import { useStores } from '@/hooks/useStores';
 import { listChatRows, type ChatRow } from '@/services/chat/chatRows';
-import { createChatRoom, type ChatRoom } from '@/stores/chatRoom';
+import { createChatRoom, type ChatRoom } from '@/stores/chat/chatRoom';
 import type { Session } from '@/stores/sessionStore';
 
 function useIsInForeground(): boolean {

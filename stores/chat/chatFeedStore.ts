@@ -14,8 +14,7 @@ import {
   type Timeline,
 } from '@/services/chat/timeline';
 import type { Services } from '@/services/services';
-
-import type { ReadonlyStore } from './readonlyStore';
+import type { ReadonlyStore } from '@/stores/readonlyStore';
 
 interface ChatFeedState {
   timeline: Timeline;

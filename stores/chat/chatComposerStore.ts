@@ -4,10 +4,10 @@ import type { NewChatMessage } from '@/services/api/schema.gen';
 import { canSendDraft, normalizeDraft } from '@/services/chat/messageText';
 import type { UnsentMessage } from '@/services/chat/outbox';
 import type { Services } from '@/services/services';
+import type { ReadonlyStore } from '@/stores/readonlyStore';
 
 import type { ChatAccountStore } from './chatPreferencesStore';
 import type { ChatSender } from './chatSender';
-import type { ReadonlyStore } from './readonlyStore';
 
 /** `draft` changes synchronously, as a text input needs. Each function rejects if its write fails. */
 export interface ChatComposerStore extends ReadonlyStore<{ draft: string }> {

@@ -3,9 +3,8 @@ import { z } from 'zod';
 
 import { unsentMessageSchema } from '@/services/chat/outbox';
 import type { Services } from '@/services/services';
-
-import { createPersistedStore, type PersistedStore } from './persistedStore';
-import type { ReadonlyStore } from './readonlyStore';
+import { createPersistedStore, type PersistedStore } from '@/stores/persistedStore';
+import type { ReadonlyStore } from '@/stores/readonlyStore';
 
 const chatAccountSchema = z.object({
   hasAcceptedRules: z.boolean(),

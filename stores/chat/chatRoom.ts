@@ -1,12 +1,12 @@
 import type { ChatPage, User } from '@/services/api/schema.gen';
 import type { Services } from '@/services/services';
+import type { Session } from '@/stores/sessionStore';
 
 import { createChatComposerStore, type ChatComposerStore } from './chatComposerStore';
 import { createChatFeedStore, type ChatFeedStore } from './chatFeedStore';
 import type { ChatAccountStore, ChatPreferencesStore } from './chatPreferencesStore';
 import { createChatReporter, type ChatReporter } from './chatReporter';
 import { createChatSender, type ChatSender } from './chatSender';
-import type { Session } from './sessionStore';
 
 /** The chat as one session sees it while the screen is open. Only `account` outlives the screen. */
 export interface ChatRoom {
