@@ -1,42 +1,39 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
-import { radius, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStores } from '@/hooks/useStores';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { getArchiveStatus, type ArchiveStatus } from '@/services/sync/archiveStatus';
 
 import { usePendingCount } from './usePendingCount';
 
 // Fits each of the usual states, so that the buttons below stay in place while a sync runs.
-const MIN_CARD_HEIGHT = 196;
+const MIN_CARD_HEIGHT = 200;
 
-const APPEARANCES: Record<ArchiveStatus, { icon: IconName; color: ColorName }> = {
-  upToDate: { icon: 'check', color: 'success' },
-  neverSynced: { icon: 'cloud', color: 'primary' },
-  waiting: { icon: 'upload', color: 'primary' },
-  syncing: { icon: 'sync', color: 'primary' },
-  offline: { icon: 'offline', color: 'accentText' },
-  conflict: { icon: 'clock', color: 'accentText' },
-  photoQuota: { icon: 'image', color: 'danger' },
-  serverError: { icon: 'warning', color: 'danger' },
-  storageError: { icon: 'warning', color: 'danger' },
+const APPEARANCES: Record<ArchiveStatus, { icon: IconName; iconColor: ColorName }> = {
+  upToDate: { icon: 'check', iconColor: 'success' },
+  neverSynced: { icon: 'cloud', iconColor: 'primary' },
+  waiting: { icon: 'upload', iconColor: 'primary' },
+  syncing: { icon: 'sync', iconColor: 'primary' },
+  offline: { icon: 'offline', iconColor: 'accentText' },
+  conflict: { icon: 'clock', iconColor: 'accentText' },
+  photoQuota: { icon: 'image', iconColor: 'danger' },
+  serverError: { icon: 'warning', iconColor: 'danger' },
+  storageError: { icon: 'warning', iconColor: 'danger' },
 };
 
 export function SyncStatusCard(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { sync } = useStores();
   const { activeOperation, progress, lastResult } = useStore(sync);
   const status = getArchiveStatus({
@@ -55,15 +52,7 @@ export function SyncStatusCard(): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.iconCircle}>
-        <Icon name={APPEARANCES[status].icon} color={APPEARANCES[status].color} size={32} />
-      </View>
-      <AppText variant="heading" align="center" role="heading">
-        {title}
-      </AppText>
-      <AppText color="textSecondary" align="center">
-        {message}
-      </AppText>
+      <StatusMessage {...APPEARANCES[status]} title={title} message={message} />
       {progress?.totalCount ? (
         <ProgressBar label={message} fraction={progress.completedCount / progress.totalCount} />
       ) : null}
@@ -71,13 +60,6 @@ export function SyncStatusCard(): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { minHeight: MIN_CARD_HEIGHT, padding: spacing.lg },
-  iconCircle: {
-    alignSelf: 'center',
-    marginTop: spacing.xs,
-    padding: spacing.lg,
-    borderRadius: radius.pill,
-    backgroundColor: colors.inputBackground,
-  },
-}));
+});

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CigarIllustration } from '@/components/catalogue/CigarIllustration';
-import { AppText } from '@/components/ui/AppText';
+import { StatusMessage } from '@/components/ui/StatusMessage';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { lightColors } from '@/constants/colors';
 import { shadows, spacing } from '@/constants/theme';
@@ -27,12 +27,7 @@ export function PdfSummary({ title, caption }: { title: string; caption: string 
           <View key={index} style={[styles.rule, index === 0 && styles.headingRule]} />
         ))}
       </View>
-      <AppText variant="heading" align="center" role="heading">
-        {title}
-      </AppText>
-      <AppText color="textSecondary" align="center">
-        {caption}
-      </AppText>
+      <StatusMessage title={title} message={caption} />
     </>
   );
 }
