@@ -15,6 +15,7 @@ require (
 	github.com/oapi-codegen/runtime v1.11.1
 	github.com/riverqueue/river v0.53.0
 	github.com/riverqueue/river/riverdriver/riverpgxv5 v0.53.0
+	github.com/riverqueue/river/rivertype v0.53.0
 	github.com/stretchr/testify v1.12.1
 	github.com/urfave/cli/v3 v3.17.1
 	github.com/wneessen/go-mail v0.8.1
@@ -40,7 +41,6 @@ require (
 	github.com/oasdiff/yaml3 v0.0.16 // indirect
 	github.com/riverqueue/river/riverdriver v0.53.0 // indirect
 	github.com/riverqueue/river/rivershared v0.53.0 // indirect
-	github.com/riverqueue/river/rivertype v0.53.0 // indirect
 	github.com/santhosh-tekuri/jsonschema/v6 v6.0.3 // indirect
 	github.com/theory/jsonpath v0.12.3 // indirect
 	github.com/tidwall/gjson v1.20.0 // indirect

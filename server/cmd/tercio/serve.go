@@ -58,7 +58,9 @@ func runServer(ctx context.Context, cmd *cli.Command) (err error) {
 		return err
 	}
 
-	jobRunner, err := jobs.NewRunner(b, logger)
+	// At INFO level, River logs its job counts whenever they change.
+	jobLogger := slog.New(slog.NewJSONHandler(cmd.Root().ErrWriter, &slog.HandlerOptions{Level: slog.LevelWarn}))
+	jobRunner, err := jobs.NewRunner(b, jobLogger)
 	if err != nil {
 		return err
 	}

@@ -2,6 +2,7 @@
 package jobs
 
 import (
+	"context"
 	"fmt"
 	"log/slog"
 	"time"
@@ -9,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	"github.com/riverqueue/river/rivertype"
 
 	"tercio/server/internal/backend"
 )
@@ -34,6 +36,7 @@ func NewRunner(b *backend.Backend, logger *slog.Logger) (*river.Client[pgx.Tx], 
 		&river.PeriodicJobOpts{RunOnStart: true},
 	)
 	runner, err := river.NewClient(riverpgxv5.New(b.Pool), &river.Config{
+		Hooks:        []rivertype.Hook{newFailureLogHook(logger)},
 		JobTimeout:   jobTimeout,
 		Logger:       logger,
 		PeriodicJobs: []*river.PeriodicJob{dailyPurge},
@@ -44,4 +47,14 @@ func NewRunner(b *backend.Backend, logger *slog.Logger) (*river.Client[pgx.Tx], 
 		return nil, fmt.Errorf("create job runner: %w", err)
 	}
 	return runner, nil
+}
+
+// newFailureLogHook logs each failed attempt as an error, because River logs it at INFO level.
+func newFailureLogHook(logger *slog.Logger) river.HookWorkEndFunc {
+	return func(ctx context.Context, job *rivertype.JobRow, err error) error {
+		if err != nil {
+			logger.ErrorContext(ctx, "job failed", "kind", job.Kind, "attempt", job.Attempt, "error", err)
+		}
+		return err
+	}
 }

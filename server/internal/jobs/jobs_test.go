@@ -5,10 +5,12 @@ import (
 	"log/slog"
 	"path/filepath"
 	"regexp"
+	"strings"
 	"testing"
 	"time"
 
 	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/rivertype"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -94,6 +96,17 @@ func TestRunnerDeliversAValidResetLinkAfterAnSMTPFailure(t *testing.T) {
 	actual, err := fixture.Accounts.GetResetUser(t.Context(), waitForResetToken(t, smtpServer))
 	require.NoError(t, err)
 	assert.Equal(t, expected, actual)
+}
+
+func TestFailureLogHookLogsAFailedAttemptAsAnError(t *testing.T) {
+	t.Parallel()
+	var output strings.Builder
+	hook := newFailureLogHook(slog.New(slog.NewTextHandler(&output, nil)))
+
+	err := hook.WorkEnd(t.Context(), &rivertype.JobRow{Kind: "purge_expired_data", Attempt: 2}, assert.AnError)
+
+	require.ErrorIs(t, err, assert.AnError)
+	assert.Contains(t, output.String(), `level=ERROR msg="job failed" kind=purge_expired_data attempt=2`)
 }
 
 func TestResetTokenIsNotStoredInPlainText(t *testing.T) {
