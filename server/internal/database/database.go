@@ -4,10 +4,14 @@ package database
 import (
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 )
+
+// The default of pgx, one connection per CPU, leaves CPUs idle during each round trip.
+const defaultPoolSize = 16
 
 // The default of pgx. Only a ping detects a connection that the network dropped without closing it.
 const maxIdleTimeWithoutPing = time.Second
@@ -17,6 +21,9 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	poolConfig, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = defaultPoolSize
 	}
 	poolConfig.ShouldPing = shouldPing
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)

@@ -1,6 +1,7 @@
 package database_test
 
 import (
+	"net/url"
 	"strings"
 	"testing"
 
@@ -38,6 +39,21 @@ func TestOpenNamesTheSettingForAMissingDatabase(t *testing.T) {
 	_, err := database.Open(t.Context(), databaseURL)
 
 	assert.ErrorContains(t, err, "connect to DATABASE_URL")
+}
+
+func TestOpenTakesThePoolSizeFromTheURL(t *testing.T) {
+	t.Parallel()
+	databaseURL, err := url.Parse(databasetest.CreateDatabase(t))
+	require.NoError(t, err)
+	query := databaseURL.Query()
+	query.Set("pool_max_conns", "3")
+	databaseURL.RawQuery = query.Encode()
+
+	pool, err := database.Open(t.Context(), databaseURL.String())
+
+	require.NoError(t, err)
+	defer pool.Close()
+	assert.Equal(t, int32(3), pool.Config().MaxConns)
 }
 
 func TestPoolDoesNotPingALiveConnectionThatWasJustUsed(t *testing.T) {
