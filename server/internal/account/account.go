@@ -42,6 +42,7 @@ type Store struct {
 	pool     *pgxpool.Pool
 	jobQueue *river.Client[pgx.Tx]
 	settings Settings
+	tokens   *tokenCodec
 	now      func() time.Time
 
 	signUpsByAddress   *ratelimit.Limiter
@@ -52,11 +53,18 @@ type Store struct {
 }
 
 // NewStore returns a Store that reads the time from now.
-func NewStore(pool *pgxpool.Pool, jobQueue *river.Client[pgx.Tx], settings Settings, now func() time.Time) *Store {
+func NewStore(
+	pool *pgxpool.Pool, jobQueue *river.Client[pgx.Tx], settings Settings, now func() time.Time,
+) (*Store, error) {
+	tokens, err := newTokenCodec(settings.JWTSecret)
+	if err != nil {
+		return nil, err
+	}
 	return &Store{
 		pool:     pool,
 		jobQueue: jobQueue,
 		settings: settings,
+		tokens:   tokens,
 		now:      now,
 
 		// The limits by address are wide because mobile carriers put many users behind one address.
@@ -65,5 +73,5 @@ func NewStore(pool *pgxpool.Pool, jobQueue *river.Client[pgx.Tx], settings Setti
 		passwordsByAccount: ratelimit.New(10, time.Minute, now),
 		resetsByAddress:    ratelimit.New(20, time.Minute, now),
 		resetsByAccount:    ratelimit.New(3, 15*time.Minute, now),
-	}
+	}, nil
 }

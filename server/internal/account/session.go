@@ -6,7 +6,6 @@ import (
 	"fmt"
 	"time"
 
-	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 )
@@ -26,7 +25,7 @@ type Session struct {
 
 // Authenticate returns the session of token and extends its expiry, or returns ErrInvalidSession.
 func (s *Store) Authenticate(ctx context.Context, token string) (Session, error) {
-	sessionID, err := s.parseToken(token)
+	sessionID, err := s.tokens.parseToken(token)
 	if err != nil {
 		return Session{}, ErrInvalidSession
 	}
@@ -73,8 +72,7 @@ func (s *Store) PurgeExpiredSessions(ctx context.Context) error {
 
 func (s *Store) createSession(ctx context.Context, user User, verifiedPasswordHash []byte) (Session, error) {
 	sessionID := uuid.New()
-	claims := jwt.RegisteredClaims{ID: sessionID.String()}
-	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.settings.JWTSecret)
+	token, err := s.tokens.signToken(sessionID)
 	if err != nil {
 		return Session{}, fmt.Errorf("sign token for user_id=%s: %w", user.ID, err)
 	}
@@ -91,14 +89,4 @@ func (s *Store) createSession(ctx context.Context, user User, verifiedPasswordHa
 		return Session{}, ErrInvalidCredentials
 	}
 	return Session{ID: sessionID, Token: token, User: user}, nil
-}
-
-func (s *Store) parseToken(token string) (uuid.UUID, error) {
-	var claims jwt.RegisteredClaims
-	getKey := func(*jwt.Token) (any, error) { return s.settings.JWTSecret, nil }
-	_, err := jwt.ParseWithClaims(token, &claims, getKey, jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}))
-	if err != nil {
-		return uuid.Nil, err
-	}
-	return uuid.Parse(claims.ID)
 }

@@ -39,6 +39,20 @@ func TestSessionExpiresAfter180IdleDays(t *testing.T) {
 	assert.ErrorIs(t, err, account.ErrInvalidSession)
 }
 
+func TestSignOutRevokesATokenThatAnotherReplicaHasAccepted(t *testing.T) {
+	t.Parallel()
+	fixture := backendtest.New(t)
+	replica := backendtest.OpenBackend(t, fixture.Config, fixture.Now)
+	session := fixture.CreateUser(t)
+	_, err := replica.Accounts.Authenticate(t.Context(), session.Token)
+	require.NoError(t, err)
+
+	require.NoError(t, fixture.Accounts.SignOut(t.Context(), session))
+
+	_, err = replica.Accounts.Authenticate(t.Context(), session.Token)
+	assert.ErrorIs(t, err, account.ErrInvalidSession)
+}
+
 func TestAuthenticateDoesNotRenewASessionWithinADay(t *testing.T) {
 	t.Parallel()
 	fixture := backendtest.New(t)

@@ -55,15 +55,19 @@ func Open(cfg config.Config, pool *pgxpool.Pool, now func() time.Time) (*Backend
 	if err != nil {
 		return nil, fmt.Errorf("create job queue client: %w", err)
 	}
+	accountSettings := account.Settings{JWTSecret: []byte(cfg.JWTSecret), IsMailAvailable: mailSender != nil}
+	accounts, err := account.NewStore(pool, jobQueue, accountSettings, now)
+	if err != nil {
+		return nil, err
+	}
 	mediaStore, err := media.OpenStore(pool, cfg.MediaDirectory, now)
 	if err != nil {
 		return nil, err
 	}
 
-	accountSettings := account.Settings{JWTSecret: []byte(cfg.JWTSecret), IsMailAvailable: mailSender != nil}
 	return &Backend{
 		Pool:            pool,
-		Accounts:        account.NewStore(pool, jobQueue, accountSettings, now),
+		Accounts:        accounts,
 		Archive:         archive.NewStore(pool, now),
 		Catalogue:       catalogue.NewStore(pool),
 		Chat:            chat.NewRoom(pool, blocklist, now),
