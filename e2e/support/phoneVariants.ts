@@ -10,6 +10,7 @@ export const VARIANTS = [
   { name: 'light', colorScheme: 'light', language: 'en-IE', ...REGULAR_PHONE },
   { name: 'dark', colorScheme: 'dark', language: 'en-IE', ...REGULAR_PHONE },
   { name: 'small-italian', colorScheme: 'light', language: 'it-IT', ...SMALL_PHONE },
+  { name: 'small-italian-dark', colorScheme: 'dark', language: 'it-IT', ...SMALL_PHONE },
 ] as const;
 
 export const DEFAULT_VARIANT = VARIANTS[0];
