@@ -140,7 +140,7 @@ test('search and sort apply together', async () => {
   );
 
   await typeText('Search cigars and notes', 'partagas');
-  await pressButton('By name');
+  await pressButton('Sort by Name');
 
   expect(getListedQuantities()).toEqual(['Quantity 1, Lusitanias', 'Quantity 1, Shorts']);
 });

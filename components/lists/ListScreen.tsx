@@ -2,16 +2,15 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddButton } from '@/components/ui/AddButton';
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { ListBody } from '@/components/ui/screen/ListBody';
 import { Screen } from '@/components/ui/screen/Screen';
 import { SearchField } from '@/components/ui/SearchField';
+import { SortChips } from '@/components/ui/SortChips';
 import { UnreadableNotice } from '@/components/ui/UnreadableNotice';
 import { useLiveRecords } from '@/hooks/useRecords';
 import { useStores } from '@/hooks/useStores';
 import {
-  LIST_SORT_ORDERS,
+  LIST_SORT_FIELDS,
   listItemSearchIndex,
   sortListItems,
   type ListSortOrder,
@@ -23,7 +22,10 @@ import { EmptyList, NoMatchingItems } from './ListEmptyStates';
 import { ListItemCard } from './ListItemCard';
 import { openListItemForm } from './openListItemForm';
 
-const INITIAL_SORT_ORDERS: Record<ListName, ListSortOrder> = { toTry: 'newest', humidor: 'oldest' };
+const INITIAL_SORT_ORDERS: Record<ListName, ListSortOrder> = {
+  toTry: { field: 'date', direction: 'descending' },
+  humidor: { field: 'date', direction: 'ascending' },
+};
 
 /** To Try or My Humidor. */
 export function ListScreen({ list }: { list: ListName }): ReactElement {
@@ -52,16 +54,7 @@ export function ListScreen({ list }: { list: ListName }): ReactElement {
   const toolbar = (
     <>
       <SearchField label={t('journal.search')} query={query} onChangeQuery={setQuery} />
-      <ChipRow>
-        {LIST_SORT_ORDERS.map((order) => (
-          <Chip
-            key={order}
-            label={t(`lists.sortOrders.${order}`)}
-            isSelected={order === sortOrder}
-            onPress={() => setSortOrder(order)}
-          />
-        ))}
-      </ChipRow>
+      <SortChips fields={LIST_SORT_FIELDS} sortOrder={sortOrder} onChange={setSortOrder} />
     </>
   );
   const header = (

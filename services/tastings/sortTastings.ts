@@ -1,6 +1,7 @@
 import { partition } from 'es-toolkit';
 import { z } from 'zod';
 
+import type { SortField } from '@/services/records/sortOrder';
 import { compareKeys, createSortKey } from '@/services/text/sortKey';
 
 import type { Tasting } from './tasting';
@@ -13,8 +14,6 @@ export const tastingSortSchema = z.object({
 });
 
 export type TastingSort = z.infer<typeof tastingSortSchema>;
-
-type SortField = TastingSort['field'];
 
 // Sorts before every character of a name, so that a shorter name comes first.
 const KEY_SEPARATOR = '\0';
@@ -49,13 +48,4 @@ export function sortTastings(
 
   const [scored, unscored] = partition(sorted, (tasting) => tasting.finalScore !== null);
   return [...scored, ...unscored];
-}
-
-/** Selecting the current field reverses it; another field starts in its usual direction. */
-export function selectSortField(current: TastingSort, field: SortField): TastingSort {
-  const isAscending =
-    field === current.field
-      ? current.direction === 'descending'
-      : field === 'name' || field === 'brand';
-  return { field, direction: isAscending ? 'ascending' : 'descending' };
 }

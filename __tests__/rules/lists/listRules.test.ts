@@ -97,16 +97,20 @@ describe('sorting and searching', () => {
     buildListItem({ label: 'No. 10', addedOn: '2026-06-09' }),
     buildListItem({ label: 'Añejo', addedOn: '2026-08-01', quantity: 0 }),
     buildListItem({ label: 'Shorts', addedOn: '2025-11-02', notes: 'Box TUA MAY 24' }),
-    buildListItem({ label: 'No. 2', addedOn: '2026-06-09' }),
+    buildListItem({ label: 'No. 2', addedOn: '2026-06-09', brand: 'Montecristo' }),
     buildListItem({ label: 'épicure', addedOn: '2026-01-18' }),
   ];
 
   test.each([
-    ['oldest', ['Shorts', 'épicure', 'No. 2', 'No. 10', 'Añejo']],
-    ['newest', ['No. 2', 'No. 10', 'épicure', 'Shorts', 'Añejo']],
-    ['name', ['épicure', 'No. 2', 'No. 10', 'Shorts', 'Añejo']],
-  ])('the %s order ends with the row that has none left', (order, expected) => {
-    expect(sortListItems(items, order).map((item) => item.label)).toEqual(expected);
+    ['date', 'ascending', ['Shorts', 'épicure', 'No. 2', 'No. 10', 'Añejo']],
+    ['date', 'descending', ['No. 10', 'No. 2', 'épicure', 'Shorts', 'Añejo']],
+    ['name', 'ascending', ['épicure', 'No. 2', 'No. 10', 'Shorts', 'Añejo']],
+    ['name', 'descending', ['Shorts', 'No. 10', 'No. 2', 'épicure', 'Añejo']],
+    ['brand', 'ascending', ['No. 2', 'épicure', 'No. 10', 'Shorts', 'Añejo']],
+  ])('by %s, %s, ends with the row that has none left', (field, direction, expected) => {
+    const actual = sortListItems(items, { field, direction }).map((item) => item.label);
+
+    expect(actual).toEqual(expected);
   });
 
   test.each([

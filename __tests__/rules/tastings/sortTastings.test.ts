@@ -1,4 +1,5 @@
-import { selectSortField, sortTastings } from '@/services/tastings/sortTastings';
+import { selectSortField } from '@/services/records/sortOrder';
+import { sortTastings } from '@/services/tastings/sortTastings';
 
 import { buildTasting } from '../../support/builders';
 

@@ -3,45 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { Icon } from '@/components/ui/Icon';
 import { SearchField } from '@/components/ui/SearchField';
+import { SortChips } from '@/components/ui/SortChips';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useSaveErrorHandler } from '@/hooks/useSaveErrorHandler';
 import { useStores } from '@/hooks/useStores';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { tastingSearchIndex, type TastingFilter } from '@/services/tastings/findTastings';
-import { selectSortField, SORT_FIELDS, type TastingSort } from '@/services/tastings/sortTastings';
+import { SORT_FIELDS, type TastingSort } from '@/services/tastings/sortTastings';
 import type { Tasting } from '@/services/tastings/tasting';
-
-const DIRECTION_ICONS = { ascending: 'arrowUp', descending: 'arrowDown' } as const;
-
-function SortChip({ field }: { field: TastingSort['field'] }): ReactElement {
-  const { t } = useTranslation();
-  const { settings } = useStores();
-  const handleSaveError = useSaveErrorHandler();
-  const sort = useStore(settings, (state) => state.tastingSort);
-  const isSelected = field === sort.field;
-  const label = t(`journal.sortFields.${field}`);
-
-  return (
-    <Chip
-      label={label}
-      accessibilityLabel={t(`journal.sortLabels.${isSelected ? sort.direction : 'inactive'}`, {
-        field: label,
-      })}
-      trailingIcon={isSelected ? DIRECTION_ICONS[sort.direction] : undefined}
-      isSelected={isSelected}
-      onPress={() =>
-        settings
-          .update(({ tastingSort }) => ({ tastingSort: selectSortField(tastingSort, field) }))
-          .catch(handleSaveError)
-      }
-    />
-  );
-}
 
 interface JournalToolbarProps {
   tastings: readonly Tasting[];
@@ -56,7 +28,14 @@ export function JournalToolbar({
 }: JournalToolbarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { settings } = useStores();
+  const handleSaveError = useSaveErrorHandler();
+  const sortOrder = useStore(settings, (state) => state.tastingSort);
   const { isFavouritesOnly } = filter;
+
+  function saveSortOrder(tastingSort: TastingSort): void {
+    settings.update(() => ({ tastingSort })).catch(handleSaveError);
+  }
 
   return (
     <>
@@ -81,11 +60,7 @@ export function JournalToolbar({
           />
         </Touchable>
       </View>
-      <ChipRow>
-        {SORT_FIELDS.map((field) => (
-          <SortChip key={field} field={field} />
-        ))}
-      </ChipRow>
+      <SortChips fields={SORT_FIELDS} sortOrder={sortOrder} onChange={saveSortOrder} />
     </>
   );
 }

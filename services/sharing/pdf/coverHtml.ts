@@ -61,8 +61,8 @@ function renderIndex(tastings: readonly Tasting[], formatter: Formatter): Html {
       <tr class="label">
         <th class="index-number">${t('sharing.document.number')}</th>
         <th>${t('sharing.document.cigar')}</th>
-        <th class="index-date">${t('journal.sortFields.date')}</th>
-        <th class="index-score">${t('journal.sortFields.score')}</th>
+        <th class="index-date">${t('common.sortFields.date')}</th>
+        <th class="index-score">${t('common.sortFields.score')}</th>
       </tr>
     </thead>
     <tbody>
