@@ -1,10 +1,8 @@
 import { uniq, uniqBy } from 'es-toolkit';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { FilterChip } from '@/components/ui/FilterChip';
+import { FilterRow } from '@/components/ui/FilterRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { CatalogueCigar } from '@/services/api/schema.gen';
 import type { CigarFilter } from '@/services/catalogue/cigars';
@@ -50,7 +48,7 @@ export function CigarFilterChips({
   }, [cigars, filter.country, isCountryAmbiguous, formatCountry]);
 
   return (
-    <ChipRow>
+    <FilterRow countLabel={formatCigarCount(matchCount, formatter)}>
       {countryOptions.length > 1 && (
         <FilterChip
           label={t('cigar.country')}
@@ -67,13 +65,6 @@ export function CigarFilterChips({
         value={filter.brandId}
         onSelect={(brandId) => onChange({ ...filter, brandId })}
       />
-      <AppText variant="caption" color="textSecondary" align="right" style={styles.matchCount}>
-        {formatCigarCount(matchCount, formatter)}
-      </AppText>
-    </ChipRow>
+    </FilterRow>
   );
 }
-
-const styles = StyleSheet.create({
-  matchCount: { flexGrow: 1 },
-});

@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddButton } from '@/components/ui/AddButton';
+import { NoResults } from '@/components/ui/NoResults';
 import { ListBody } from '@/components/ui/screen/ListBody';
 import { Screen } from '@/components/ui/screen/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -17,8 +18,8 @@ import {
 } from '@/services/lists/findListItems';
 import type { ListName } from '@/services/lists/listItem';
 
+import { EmptyList } from './EmptyList';
 import { HumidorSummary } from './HumidorSummary';
-import { EmptyList, NoMatchingItems } from './ListEmptyStates';
 import { ListItemCard } from './ListItemCard';
 import { openListItemForm } from './openListItemForm';
 
@@ -77,7 +78,7 @@ export function ListScreen({ list }: { list: ListName }): ReactElement {
         ListHeaderComponent={appliedQuery === '' ? header : null}
         ListEmptyComponent={
           hasItems ? (
-            <NoMatchingItems onClearQuery={() => setQuery('')} />
+            <NoResults onClearFilter={() => setQuery('')} />
           ) : (
             <EmptyList list={list} onAdd={addItem} />
           )

@@ -3,8 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { CigarThumbnail } from '@/components/catalogue/CigarThumbnail';
 import { Card } from '@/components/ui/Card';
-import { CedarBackdrop } from '@/components/ui/CedarBackdrop';
-import { Icon } from '@/components/ui/Icon';
+import { IconThumbnail } from '@/components/ui/IconThumbnail';
 import { RowAccessory } from '@/components/ui/RowAccessory';
 import { SummaryRow } from '@/components/ui/SummaryRow';
 import { useCatalogue } from '@/hooks/useCatalogue';
@@ -26,18 +25,10 @@ export function CataloguePickerCard({ control, onPick }: CataloguePickerCardProp
   const openPicker = useCigarPicker(onPick);
   const cigar = useCatalogue().findCigar(useWatch({ control, name: 'catalogueCigarId' }));
 
-  const thumbnail = cigar ? (
-    <CigarThumbnail cigar={cigar} />
-  ) : (
-    <CedarBackdrop variant="thumbnail">
-      <Icon name="search" size={28} />
-    </CedarBackdrop>
-  );
-
   return (
     <Card onPress={openPicker}>
       <SummaryRow
-        thumbnail={thumbnail}
+        thumbnail={cigar ? <CigarThumbnail cigar={cigar} /> : <IconThumbnail icon="search" />}
         title={t('editor.pickFromCatalogue')}
         caption={
           cigar

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CigarSearchList } from '@/components/catalogue/CigarSearchList';
-import { NoResults } from '@/components/reference/NoResults';
+import { NoResults } from '@/components/ui/NoResults';
 import { Screen } from '@/components/ui/screen/Screen';
 import { useOpenCigar } from '@/hooks/useOpenCigar';
 import type { CatalogueCigar } from '@/services/api/schema.gen';

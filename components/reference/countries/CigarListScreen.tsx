@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconThumbnail } from '@/components/reference/IconThumbnail';
+import { IconThumbnail } from '@/components/ui/IconThumbnail';
 import { LinkAccessory } from '@/components/reference/LinkAccessory';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/screen/Screen';

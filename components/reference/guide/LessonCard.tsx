@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useArticleOverline } from '@/components/reference/article/useArticleOverline';
-import { IconThumbnail } from '@/components/reference/IconThumbnail';
+import { IconThumbnail } from '@/components/ui/IconThumbnail';
 import { LinkAccessory } from '@/components/reference/LinkAccessory';
 import { Card } from '@/components/ui/Card';
 import { SummaryRow } from '@/components/ui/SummaryRow';

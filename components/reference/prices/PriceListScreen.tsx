@@ -1,11 +1,9 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ListHeader } from '@/components/reference/ListHeader';
-import { NoResults } from '@/components/reference/NoResults';
-import { AppText } from '@/components/ui/AppText';
-import { ChipRow } from '@/components/ui/ChipRow';
+import { NoResults } from '@/components/ui/NoResults';
 import { FilterChip } from '@/components/ui/FilterChip';
+import { FilterRow } from '@/components/ui/FilterRow';
 import { ListBody } from '@/components/ui/screen/ListBody';
 import { Screen } from '@/components/ui/screen/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -43,7 +41,12 @@ export function PriceListScreen({ title, rows }: PriceListScreenProps): ReactEle
         onChangeQuery={(query) => setFilter({ ...filter, query })}
         onFocus={() => priceSearchIndex.addItems(rows)}
       />
-      <ChipRow>
+      <FilterRow
+        countLabel={t('reference.prices.count', {
+          count: matchCount,
+          formattedCount: formatNumber(matchCount),
+        })}
+      >
         <FilterChip
           label={t('reference.prices.category')}
           anyLabel={t('reference.prices.allCategories')}
@@ -54,13 +57,7 @@ export function PriceListScreen({ title, rows }: PriceListScreenProps): ReactEle
           value={filter.category}
           onSelect={(category) => setFilter({ ...filter, category })}
         />
-        <AppText variant="caption" color="textSecondary" align="right" style={styles.matchCount}>
-          {t('reference.prices.count', {
-            count: matchCount,
-            formattedCount: formatNumber(matchCount),
-          })}
-        </AppText>
-      </ChipRow>
+      </FilterRow>
     </>
   );
 
@@ -85,7 +82,3 @@ export function PriceListScreen({ title, rows }: PriceListScreenProps): ReactEle
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  matchCount: { flexGrow: 1 },
-});

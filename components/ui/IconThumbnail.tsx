@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { CedarBackdrop } from '@/components/ui/CedarBackdrop';
-import { Icon } from '@/components/ui/Icon';
 import type { IconName } from '@/constants/icons';
+
+import { CedarBackdrop } from './CedarBackdrop';
+import { Icon } from './Icon';
 
 export function IconThumbnail({ icon }: { icon: IconName }): ReactElement {
   return (

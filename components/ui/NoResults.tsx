@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/ui/EmptyState';
+import { EmptyState } from './EmptyState';
 
 export function NoResults({ onClearFilter }: { onClearFilter: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export function NoResults({ onClearFilter }: { onClearFilter: () => void }): Rea
       icon="search"
       title={t('common.noResults')}
       message={t('common.noResultsMessage')}
-      action={{ label: t('reference.showAll'), onPress: onClearFilter }}
+      action={{ label: t('common.showAll'), onPress: onClearFilter }}
     />
   );
 }

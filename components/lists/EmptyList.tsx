@@ -16,16 +16,3 @@ export function EmptyList({ list, onAdd }: { list: ListName; onAdd: () => void }
     />
   );
 }
-
-export function NoMatchingItems({ onClearQuery }: { onClearQuery: () => void }): ReactElement {
-  const { t } = useTranslation();
-
-  return (
-    <EmptyState
-      icon="search"
-      title={t('common.noResults')}
-      message={t('lists.noResultsMessage')}
-      action={{ label: t('lists.showAll'), onPress: onClearQuery }}
-    />
-  );
-}
