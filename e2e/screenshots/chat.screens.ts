@@ -104,7 +104,7 @@ test('states without messages', async ({ app, page }) => {
   await page.getByText('The chat isn’t responding').waitFor();
   await app.captureScreen('chat/server-error');
   await stubApiError(page, 'GET /chat/messages', 401, 'unauthorized');
-  await page.getByText('Your session has ended').waitFor();
+  await page.getByText('Your session has ended', { exact: true }).waitFor();
   await app.captureScreen('chat/signed-out');
 });
 
