@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { TitleText } from '@/components/ui/TitleText';
 import { spacing } from '@/constants/theme';
 
 interface FormIntroductionProps {
@@ -12,9 +13,9 @@ interface FormIntroductionProps {
 export function FormIntroduction({ title, message }: FormIntroductionProps): ReactElement {
   return (
     <View style={styles.container}>
-      <AppText variant="pageTitle" role="heading">
+      <TitleText variant="pageTitle" role="heading">
         {title}
-      </AppText>
+      </TitleText>
       <AppText color="textSecondary">{message}</AppText>
     </View>
   );

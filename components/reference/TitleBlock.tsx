@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { TitleText } from '@/components/ui/TitleText';
 import { spacing } from '@/constants/theme';
-import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 interface TitleBlockProps {
   overline: string;
@@ -14,16 +14,13 @@ interface TitleBlockProps {
 
 /** The text of a tab's first card: a `SummaryRow` in larger type. */
 export function TitleBlock({ overline, title, summary, trailing }: TitleBlockProps): ReactElement {
-  // At large text sizes, one word in `pageTitle` can be wider than the card.
-  const titleVariant = useIsTextLarge() ? 'cardTitle' : 'pageTitle';
-
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
         <AppText variant="label" color="accentText">
           {overline}
         </AppText>
-        <AppText variant={titleVariant}>{title}</AppText>
+        <TitleText variant="pageTitle">{title}</TitleText>
         <AppText color="textSecondary">{summary}</AppText>
       </View>
       {trailing}

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { goBack } from '@/components/ui/navigation/goBack';
 import { ListBody } from '@/components/ui/screen/ListBody';
 import { Screen } from '@/components/ui/screen/Screen';
+import { TitleText } from '@/components/ui/TitleText';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLiveRecords } from '@/hooks/useRecords';
@@ -34,9 +35,9 @@ export function MatchingTastingsScreen({
 
   const header = (
     <View style={styles.header}>
-      <AppText variant="pageTitle" role="heading">
+      <TitleText variant="pageTitle" role="heading">
         {formatFacetValue(facet, value, formatter)}
-      </AppText>
+      </TitleText>
       <AppText color="textSecondary">{describeMatches(matches, facet, formatter)}</AppText>
     </View>
   );

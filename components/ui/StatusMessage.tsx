@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { TitleText } from './TitleText';
 
 export interface StatusMessageProps {
   icon?: IconName;
@@ -32,9 +33,9 @@ export function StatusMessage({
           <Icon name={icon} color={iconColor} size={32} />
         </View>
       )}
-      <AppText variant="heading" align="center" role="heading">
+      <TitleText variant="heading" align="center" role="heading">
         {title}
-      </AppText>
+      </TitleText>
       <AppText color="textSecondary" align="center">
         {message}
       </AppText>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { PageIntro } from '@/components/reference/PageIntro';
-import { AppText } from '@/components/ui/AppText';
+import { TitleText } from '@/components/ui/TitleText';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { Article } from '@/services/api/schema.gen';
 
@@ -16,7 +16,7 @@ export function ArticleText({ article }: { article: Article }): ReactElement {
   return (
     <>
       <PageIntro overline={overline}>
-        <AppText variant="pageTitle">{localizeText(article.summary)}</AppText>
+        <TitleText variant="pageTitle">{localizeText(article.summary)}</TitleText>
       </PageIntro>
       <Markdown source={localizeText(article.body)} />
     </>

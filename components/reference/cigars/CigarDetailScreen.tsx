@@ -15,6 +15,7 @@ import { MenuRow } from '@/components/ui/MenuRow';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScrollBody } from '@/components/ui/screen/ScrollBody';
 import { SectionLabel } from '@/components/ui/SectionLabel';
+import { TitleText } from '@/components/ui/TitleText';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStartTasting } from '@/hooks/useStartTasting';
 import type { CatalogueCigar } from '@/services/api/schema.gen';
@@ -36,9 +37,9 @@ export function CigarDetailScreen({ cigar }: { cigar: CatalogueCigar }): ReactEl
           <CigarIllustration cigar={cigar} rulerUnit={lengthUnit} />
         </CedarBackdrop>
         <PageIntro overline={joinCaption(cigar.brand, formatCountry(cigar.country))}>
-          <AppText variant="pageTitle" role="heading">
+          <TitleText variant="pageTitle" role="heading">
             {cigar.name}
-          </AppText>
+          </TitleText>
         </PageIntro>
         <Button
           label={t('reference.cigar.taste')}

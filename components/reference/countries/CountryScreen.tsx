@@ -5,11 +5,11 @@ import { Markdown } from '@/components/reference/article/Markdown';
 import { BrandCard } from '@/components/reference/brands/BrandCard';
 import { ListHeader } from '@/components/reference/ListHeader';
 import { PageIntro } from '@/components/reference/PageIntro';
-import { AppText } from '@/components/ui/AppText';
 import { CedarBackdrop } from '@/components/ui/CedarBackdrop';
 import { ListBody } from '@/components/ui/screen/ListBody';
 import { Screen } from '@/components/ui/screen/Screen';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
+import { TitleText } from '@/components/ui/TitleText';
 import { spacing } from '@/constants/theme';
 import { useCatalogue } from '@/hooks/useCatalogue';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -46,7 +46,7 @@ export function CountryScreen({ country }: { country: Country }): ReactElement {
         <CountryMap countryCode={country.code} />
       </CedarBackdrop>
       <PageIntro overline={country.detailed ? totals : t('reference.countries.producer')}>
-        <AppText variant="heading">{localizeText(country.summary)}</AppText>
+        <TitleText variant="heading">{localizeText(country.summary)}</TitleText>
       </PageIntro>
       {country.detailed && (
         <SegmentedTabs<CountryTab>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ScoreRing } from '@/components/tastings/ScoreRing';
 import { AppText } from '@/components/ui/AppText';
+import { TitleText } from '@/components/ui/TitleText';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
@@ -20,9 +21,9 @@ export function TastingHeading({ tasting }: { tasting: Tasting }): ReactElement 
         <AppText variant="label" color="accentText">
           {joinCaption(tasting.brand, formatCountry(tasting.country))}
         </AppText>
-        <AppText variant="pageTitle" role="heading">
+        <TitleText variant="pageTitle" role="heading">
           {tasting.name}
-        </AppText>
+        </TitleText>
         <AppText variant="caption" color="textSecondary">
           {joinCaption(
             formatLongDate(tasting.tastedOn),

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { TitleText } from '@/components/ui/TitleText';
 import { radius, spacing } from '@/constants/theme';
 import { useSafeBottom } from '@/hooks/useBottomInset';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -39,9 +39,9 @@ export function BottomSheet({
         style={[styles.sheet, isFullHeight && styles.fullHeight, { marginTop, paddingBottom }]}
       >
         <View style={styles.header}>
-          <AppText variant="heading" role="heading" style={styles.title}>
+          <TitleText variant="heading" role="heading" style={styles.title}>
             {title}
-          </AppText>
+          </TitleText>
           <IconButton
             icon="close"
             size={22}

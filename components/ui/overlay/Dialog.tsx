@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button, type Action } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { TitleText } from '@/components/ui/TitleText';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -38,9 +39,9 @@ export function Dialog({
     <Overlay isVisible={isVisible} onClose={onClose} onDismiss={onDismiss} position="center">
       <View accessibilityViewIsModal style={styles.dialog}>
         <ScrollView bounces={false} contentContainerStyle={styles.texts}>
-          <AppText variant="heading" align="center" role="heading">
+          <TitleText variant="heading" align="center" role="heading">
             {title}
-          </AppText>
+          </TitleText>
           <AppText color="textSecondary" align="center">
             {message}
           </AppText>
