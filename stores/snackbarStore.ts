@@ -9,14 +9,21 @@ interface SnackbarMessage {
   onExpire?: () => void;
 }
 
-export interface SnackbarStore extends ReadonlyStore<{ message: SnackbarMessage | null }> {
+interface SnackbarState {
+  message: SnackbarMessage | null;
+  /** In points, as last measured. It depends on the message's length and the text size. */
+  height: number;
+}
+
+export interface SnackbarStore extends ReadonlyStore<SnackbarState> {
   showMessage: (message: SnackbarMessage) => void;
   expireMessage: () => void;
   pressAction: () => void;
+  setHeight: (height: number) => void;
 }
 
 export function createSnackbarStore(): SnackbarStore {
-  const store = createStore<{ message: SnackbarMessage | null }>(() => ({ message: null }));
+  const store = createStore<SnackbarState>(() => ({ message: null, height: 0 }));
 
   /** Returns the message that was showing. */
   function replaceMessage(message: SnackbarMessage | null): SnackbarMessage | null {
@@ -30,5 +37,6 @@ export function createSnackbarStore(): SnackbarStore {
     showMessage: (message) => replaceMessage(message)?.onExpire?.(),
     expireMessage: () => replaceMessage(null)?.onExpire?.(),
     pressAction: () => replaceMessage(null)?.action?.onPress(),
+    setHeight: (height) => store.setState({ height }),
   };
 }

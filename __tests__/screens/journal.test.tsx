@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import { buildPhases, buildTasting } from '../support/builders';
 import { deleteOpenTasting, getListedScores } from '../support/journalSteps';
@@ -158,4 +159,19 @@ describe('Entry detail', () => {
     expect(screen.getByText('Robusto · 8 Jan 2027')).toBeVisible();
     expect(getListedScores()).toEqual(['—', '90']);
   });
+});
+
+test('the "+" button moves above a snackbar of several lines', async () => {
+  const getButtonBottom = () =>
+    StyleSheet.flatten(screen.getByRole('button', { name: 'Add tasting' }).props.style).bottom;
+  await renderApp({ tastings: [buildTasting({ name: 'Shorts' })] });
+  const initialBottom = getButtonBottom();
+  await pressButton(/Shorts/);
+  await deleteOpenTasting();
+
+  fireEvent(screen.getByText('Tasting deleted'), 'layout', {
+    nativeEvent: { layout: { height: 112 } },
+  });
+
+  expect(getButtonBottom() - initialBottom).toBe(120);
 });

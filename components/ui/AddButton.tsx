@@ -13,8 +13,10 @@ import { Touchable } from './Touchable';
 /** The round "+" button that floats above a list. */
 export function AddButton({ label, onPress }: Action): ReactElement {
   const styles = useStyles();
-  const hasSnackbar = useStore(useStores().snackbar, (state) => state.message !== null);
-  const bottom = useBottomInset() + spacing.md + (hasSnackbar ? sizes.row + spacing.sm : 0);
+  const snackbarOffset = useStore(useStores().snackbar, ({ message, height }) =>
+    message ? height + spacing.sm : 0,
+  );
+  const bottom = useBottomInset() + spacing.md + snackbarOffset;
 
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.button, { bottom }]}>

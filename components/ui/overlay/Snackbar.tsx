@@ -31,7 +31,11 @@ export function Snackbar(): ReactElement | null {
 
   if (!message) return null;
   return (
-    <Animated.View entering={FadeInDown} style={[styles.snackbar, { bottom }]}>
+    <Animated.View
+      entering={FadeInDown}
+      onLayout={(event) => snackbar.setHeight(event.nativeEvent.layout.height)}
+      style={[styles.snackbar, { bottom }]}
+    >
       <AppText color="headerText" style={styles.text}>
         {message.text}
       </AppText>
