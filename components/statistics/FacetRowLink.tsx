@@ -6,6 +6,7 @@ import { RowAccessory } from '@/components/ui/RowAccessory';
 import { Touchable } from '@/components/ui/Touchable';
 import { radius, sizes, spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { isCountFacet, type Facet } from '@/services/statistics/facets';
 import { formatFacetValue, formatTastingCount } from '@/services/statistics/statisticsText';
@@ -13,7 +14,7 @@ import type { FacetRow } from '@/services/statistics/tasteProfile';
 
 import { openMatchingTastings } from './openMatchingTastings';
 
-/** Of the window's width, at the default text size. Larger text takes its room from the bar. */
+/** Of the window's width. At large text sizes the bar is under the label instead. */
 const TRACK_WIDTH_RATIO = 0.3;
 const FIGURE_WIDTH = 30;
 
@@ -30,6 +31,7 @@ export function FacetRowLink({ facet, row, caption, maxFigure }: FacetRowLinkPro
   const formatter = useFormatter();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const label = formatFacetValue(facet, row.value, formatter);
   const figure = formatter.formatNumber(row.figure);
 
@@ -37,6 +39,17 @@ export function FacetRowLink({ facet, row, caption, maxFigure }: FacetRowLinkPro
   if (!isCountFacet(facet)) {
     spokenParts.push(formatter.t('statistics.averageScore', { score: figure }));
   }
+
+  const bar = maxFigure !== undefined && (
+    <View
+      style={[
+        styles.track,
+        isTextLarge ? styles.stackedTrack : { width: TRACK_WIDTH_RATIO * width },
+      ]}
+    >
+      <View style={[styles.bar, { width: `${(100 * row.figure) / maxFigure}%` }]} />
+    </View>
+  );
 
   return (
     <Touchable
@@ -51,12 +64,9 @@ export function FacetRowLink({ facet, row, caption, maxFigure }: FacetRowLinkPro
             {caption}
           </AppText>
         )}
+        {isTextLarge && bar}
       </View>
-      {maxFigure !== undefined && (
-        <View style={[styles.track, { width: (TRACK_WIDTH_RATIO * width) / fontScale ** 2 }]}>
-          <View style={[styles.bar, { width: `${(100 * row.figure) / maxFigure}%` }]} />
-        </View>
-      )}
+      {!isTextLarge && bar}
       <AppText
         variant="cardTitle"
         color="primary"
@@ -81,5 +91,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   texts: { flex: 1 },
   track: { borderRadius: radius.pill, backgroundColor: colors.separator },
+  stackedTrack: { marginVertical: spacing.xs },
   bar: { height: spacing.sm, borderRadius: radius.pill, backgroundColor: colors.primary },
 }));
