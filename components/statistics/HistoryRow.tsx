@@ -53,7 +53,7 @@ export function HistoryRow({ tasting, seriesStyle, isCurrent }: HistoryRowProps)
           </AppText>
         )}
       </View>
-      <ScoreText finalScore={tasting.finalScore} />
+      <ScoreText finalScore={tasting.finalScore} container="row" />
       <View style={styles.accessory}>{!isCurrent && <RowAccessory kind="chevron" />}</View>
     </>
   );

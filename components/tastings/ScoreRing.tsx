@@ -30,7 +30,7 @@ export function ScoreRing({ finalScore }: { finalScore: number | null }): ReactE
           />
         )}
       </Svg>
-      <ScoreText finalScore={finalScore} />
+      <ScoreText finalScore={finalScore} container="ring" />
     </View>
   );
 }

@@ -25,7 +25,7 @@ export const TastingCard = memo(function TastingCard({
 
   const trailing = (
     <View style={styles.trailing}>
-      <ScoreText finalScore={tasting.finalScore} />
+      <ScoreText finalScore={tasting.finalScore} container="row" />
       <View style={styles.marks}>
         {isSignedIn && tasting.syncState !== 'synced' && (
           <View role="img" aria-label={t('journal.awaitsSync')}>

@@ -29,7 +29,7 @@ export function SummaryRow({
     <View style={styles.row}>
       {!isTextLarge && thumbnail}
       <View style={styles.texts}>
-        {isTextLarge && thumbnail}
+        {isTextLarge && thumbnail && <View style={styles.stackedThumbnail}>{thumbnail}</View>}
         {overline ? (
           <AppText variant="label" color="accentText" numberOfLines={2}>
             {overline}
@@ -52,4 +52,5 @@ export function SummaryRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1, gap: 1 },
+  stackedThumbnail: { marginBottom: spacing.sm },
 });

@@ -42,7 +42,7 @@ export function SheetSummary({ sheet, cigar }: SheetSummaryProps): ReactElement 
         </AppText>
       </View>
       <View style={styles.score}>
-        <ScoreText finalScore={finalScore} isInHeader />
+        <ScoreText finalScore={finalScore} container="header" />
         <AppText
           aria-hidden
           variant="caption"

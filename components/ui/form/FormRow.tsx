@@ -19,7 +19,7 @@ export function FormRow({ label, error, children }: FormRowProps): ReactElement 
 
   return (
     <>
-      <View style={styles.row}>
+      <View style={[styles.row, isTextLarge && styles.stackedRow]}>
         <AppText color={error ? 'danger' : 'textSecondary'} style={styles.label}>
           {label}
         </AppText>
@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: spacing.md,
   },
+  stackedRow: { paddingVertical: spacing.sm },
   label: { flexShrink: 1 },
   // Wraps onto its own line when a long label leaves it less than its basis.
   control: {
