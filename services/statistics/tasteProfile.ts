@@ -6,6 +6,7 @@ import type { Tasting } from '@/services/tastings/tasting';
 import { createGroupKey } from '@/services/text/groupKey';
 
 import { groupByFacet, isCountFacet, type CountFacet, type Facet, type ScoreFacet } from './facets';
+import { calculateJournalTotals, type JournalTotals } from './journalTotals';
 import { calculateAverageScore, isScored, selectBestScored, selectHighestScored } from './scores';
 
 const TOP_TASTING_COUNT = 3;
@@ -18,10 +19,7 @@ export interface FacetRow {
   tastingCount: number;
 }
 
-export interface TasteProfile {
-  tastingCount: number;
-  brandCount: number;
-  averageScore: number | null;
+export interface TasteProfile extends JournalTotals {
   rows: Record<Facet, FacetRow[]>;
   /** Describes the tastings that the rows of a `CountFacet` are counted among. */
   bestScored: { count: number; minScore: number | null };
@@ -78,9 +76,7 @@ export function calculateTasteProfile(tastings: readonly Tasting[]): TasteProfil
   });
 
   return {
-    tastingCount: tastings.length,
-    brandCount: new Set(tastings.map((tasting) => createGroupKey(tasting.brand))).size,
-    averageScore: scored.length === 0 ? null : calculateAverageScore(scored),
+    ...calculateJournalTotals(tastings),
     rows: {
       country: listScoreRows(tastings, 'country'),
       colour: listScoreRows(tastings, 'colour'),

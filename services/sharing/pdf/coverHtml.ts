@@ -3,19 +3,16 @@ import { compact, uniq } from 'es-toolkit';
 import { EMBLEM_CIGAR } from '@/services/illustration/cigarGeometry';
 import { createCigarSvg } from '@/services/illustration/cigarSvg';
 import type { Formatter } from '@/services/locale/formatter';
-import { calculateAverageScore, isScored } from '@/services/statistics/scores';
+import { calculateJournalTotals } from '@/services/statistics/journalTotals';
 import { formatScore } from '@/services/tastings/phases';
 import type { Tasting } from '@/services/tastings/tasting';
 import { listKnownFacts, type Fact } from '@/services/tastings/tastingFacts';
-import { createGroupKey } from '@/services/text/groupKey';
 
 import { html, trustMarkup, type Html } from './html';
 import type { PdfDocument } from './pdfDocument';
 
 function listTotals(tastings: readonly Tasting[], { t, formatNumber }: Formatter): Fact[] {
-  const scoredTastings = tastings.filter(isScored);
-  const averageScore =
-    scoredTastings.length > 0 ? formatScore(calculateAverageScore(scoredTastings)) : null;
+  const { tastingCount, brandCount, averageScore } = calculateJournalTotals(tastings);
 
   function describeCount(subject: 'tastings' | 'brands' | 'countries', count: number): Fact {
     return {
@@ -25,9 +22,12 @@ function listTotals(tastings: readonly Tasting[], { t, formatNumber }: Formatter
   }
 
   return listKnownFacts([
-    describeCount('tastings', tastings.length),
-    { label: t('sharing.document.averageScore'), value: averageScore },
-    describeCount('brands', uniq(tastings.map(({ brand }) => createGroupKey(brand))).length),
+    describeCount('tastings', tastingCount),
+    {
+      label: t('sharing.document.averageScore'),
+      value: averageScore === null ? null : formatScore(averageScore),
+    },
+    describeCount('brands', brandCount),
     describeCount('countries', uniq(compact(tastings.map(({ country }) => country))).length),
   ]);
 }
