@@ -12,7 +12,7 @@ describe('adding', () => {
     await pickCigar('partagas serie d no 4', /Serie D No\. 4/);
     await typeText('Quantity', '10');
     await chooseDate(/Date added/, new Date(2025, 10, 2));
-    await typeText('Price paid, each', '19,50');
+    await typeText('Paid per cigar', '19,50');
     await typeText('Notes', 'Box 12');
     await pressButton('Add to humidor');
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { radius, sizes, spacing } from '@/constants/theme';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppTextInput } from './form/AppTextInput';
@@ -24,6 +25,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const placeholder = useIsTextLarge() ? t('common.search') : label;
 
   return (
     <View style={styles.field}>
@@ -31,7 +33,7 @@ export function SearchField({
       <AppTextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         value={query}
         onChangeText={onChangeQuery}
         onFocus={onFocus}
