@@ -2,9 +2,9 @@ import { partition } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconThumbnail } from '@/components/ui/IconThumbnail';
 import { LinkAccessory } from '@/components/reference/LinkAccessory';
 import { Card } from '@/components/ui/Card';
+import { IconThumbnail } from '@/components/ui/IconThumbnail';
 import { Screen } from '@/components/ui/screen/Screen';
 import { ScrollBody } from '@/components/ui/screen/ScrollBody';
 import { SectionLabel } from '@/components/ui/SectionLabel';

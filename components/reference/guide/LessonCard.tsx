@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useArticleOverline } from '@/components/reference/article/useArticleOverline';
-import { IconThumbnail } from '@/components/ui/IconThumbnail';
 import { LinkAccessory } from '@/components/reference/LinkAccessory';
 import { Card } from '@/components/ui/Card';
+import { IconThumbnail } from '@/components/ui/IconThumbnail';
 import { SummaryRow } from '@/components/ui/SummaryRow';
 import type { IconName } from '@/constants/icons';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -1,9 +1,9 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 
 import { ListHeader } from '@/components/reference/ListHeader';
-import { NoResults } from '@/components/ui/NoResults';
 import { FilterChip } from '@/components/ui/FilterChip';
 import { FilterRow } from '@/components/ui/FilterRow';
+import { NoResults } from '@/components/ui/NoResults';
 import { ListBody } from '@/components/ui/screen/ListBody';
 import { Screen } from '@/components/ui/screen/Screen';
 import { SearchField } from '@/components/ui/SearchField';
