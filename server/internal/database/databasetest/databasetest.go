@@ -2,6 +2,7 @@
 package databasetest
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"net/url"
@@ -16,6 +17,9 @@ import (
 	"tercio/server/internal/database"
 )
 
+// Without a user name, pgx connects as the system user.
+const defaultDatabaseURL = "postgres://127.0.0.1:5432?sslmode=disable"
+
 // NewPool returns a pool on a new, migrated database that is dropped when the test ends.
 func NewPool(tb testing.TB) *pgxpool.Pool {
 	tb.Helper()
@@ -28,10 +32,11 @@ func NewPool(tb testing.TB) *pgxpool.Pool {
 // CreateDatabase returns the URL of a new, empty database that is dropped when the test ends.
 func CreateDatabase(tb testing.TB) string {
 	tb.Helper()
-	serverURL := os.Getenv("DATABASE_URL")
-	require.NotEmpty(tb, serverURL, "DATABASE_URL must name a PostgreSQL server on which the tests may create databases")
-	databaseURL, err := url.Parse(serverURL)
+	databaseURL, err := url.Parse(cmp.Or(os.Getenv("DATABASE_URL"), defaultDatabaseURL))
 	require.NoError(tb, err, "parse DATABASE_URL")
+	// The database that DATABASE_URL names need not exist.
+	databaseURL.Path = "/postgres"
+	serverURL := databaseURL.String()
 
 	name := "tercio_test_" + strings.ToLower(rand.Text())
 	execStatement(tb, serverURL, "CREATE DATABASE "+name)
