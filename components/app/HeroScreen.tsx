@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { CigarIllustration } from '@/components/catalogue/CigarIllustration';
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +8,9 @@ import { spacing } from '@/constants/theme';
 import { useSafeBottom } from '@/hooks/useBottomInset';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { EMBLEM_CIGAR } from '@/services/illustration/cigarGeometry';
+
+// On a shorter phone, the emblem would push the main button out of view.
+const MIN_HEIGHT_FOR_EMBLEM = 700;
 
 interface HeroScreenProps {
   title: string;
@@ -27,14 +30,17 @@ export function HeroScreen({
 }: HeroScreenProps): ReactElement {
   const styles = useStyles();
   const paddingBottom = useSafeBottom();
+  const hasRoomForEmblem = useWindowDimensions().height >= MIN_HEIGHT_FOR_EMBLEM;
 
   return (
     <Screen title="" leading={leading}>
       <ScrollView bounces={false} contentContainerStyle={styles.page}>
         <View style={styles.hero}>
-          <View style={styles.emblem}>
-            <CigarIllustration cigar={EMBLEM_CIGAR} smokedThirds={0.5} />
-          </View>
+          {hasRoomForEmblem && (
+            <View style={styles.emblem}>
+              <CigarIllustration cigar={EMBLEM_CIGAR} smokedThirds={0.5} />
+            </View>
+          )}
           <AppText variant="tabTitle" color="headerText" align="center" role="heading">
             {title}
           </AppText>
