@@ -5,23 +5,23 @@ const NUMBER_PREFIX = /(?:\bn[or]?[.°]*|#)\s*(?=\d)/g;
 const PUNCTUATION = /[!-/:-@[-`{-~¡-¿\u2010-\u2027]+/g;
 // Tasters write "D4" for "Serie D No. 4".
 const LETTER_BEFORE_DIGIT = /[a-z](?=\d)/g;
-const WHITESPACE = /\s+/;
+const WHITESPACE_OTHER_THAN_SPACE = /[^\S ]/g;
 
-function splitWords(text: string, punctuationReplacement: string): string[] {
+/** The words of `text`, separated by one or more spaces. */
+function normalizeWords(text: string, punctuationReplacement: string): string {
   return foldText(text)
     .replace(NUMBER_PREFIX, ' no ')
     .replace(LETTER_BEFORE_DIGIT, '$& ')
     .replace(PUNCTUATION, punctuationReplacement)
-    .split(WHITESPACE);
+    .replace(WHITESPACE_OTHER_THAN_SPACE, ' ');
 }
 
 /**
- * The distinct words, each after a space. A name is also indexed with its punctuation removed, so
- * that "aj" finds "A.J. Fernández".
+ * Every word follows a space. A name is also indexed with its punctuation removed, so that "aj"
+ * finds "A.J. Fernández".
  */
 function createSearchKey({ name, details = '' }: SearchableText): string {
-  const words = new Set([...splitWords(name, ''), ...splitWords(`${name} ${details}`, ' ')]);
-  return ` ${[...words].join(' ')}`;
+  return normalizeWords(` ${normalizeWords(name, '')} ${name} ${details}`, ' ');
 }
 
 interface SearchableText {
@@ -60,7 +60,8 @@ export function createSearchIndex<Item extends object>(
     addItems: getListKeys,
 
     filterItems(items, query) {
-      const prefixes = splitWords(query, ' ')
+      const prefixes = normalizeWords(query, ' ')
+        .split(' ')
         .filter(Boolean)
         .map((word) => ` ${word}`);
       if (prefixes.length === 0) return items;

@@ -29,3 +29,9 @@ test.each([
 test('a blank query keeps every item', () => {
   expect(searchIndex.filterItems(items, '  ')).toEqual(items);
 });
+
+test('a word that follows a line break is found', () => {
+  const notes = [{ name: 'Cedar\nCocoa' }];
+
+  expect(searchIndex.filterItems(notes, 'cocoa')).toEqual(notes);
+});
