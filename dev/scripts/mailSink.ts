@@ -27,6 +27,8 @@ export async function startMailSink(onMail: (mail: CapturedMail) => void): Promi
       }, callback);
     },
   });
+  // A client that is killed mid-delivery resets its connection, which must not end this process.
+  smtpServer.on('error', (error) => console.warn(`Mail sink: ${error.message}`));
 
   return {
     port: await listenOnFreePort(smtpServer.server),
