@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { CigarThumbnail } from '@/components/catalogue/CigarThumbnail';
 import { Card } from '@/components/ui/Card';
@@ -9,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SummaryRow } from '@/components/ui/SummaryRow';
 import { spacing } from '@/constants/theme';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useStores } from '@/hooks/useStores';
+import { useSession } from '@/hooks/useSession';
 import { joinCaption } from '@/services/locale/formatter';
 import type { Tasting } from '@/services/tastings/tasting';
 
@@ -21,7 +20,7 @@ export const TastingCard = memo(function TastingCard({
   tasting: Tasting;
 }): ReactElement {
   const { t, formatDate, formatShape } = useFormatter();
-  const isSignedIn = useStore(useStores().session, (state) => state.session !== null);
+  const isSignedIn = useSession() !== null;
 
   const trailing = (
     <View style={styles.trailing}>

@@ -2,10 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button, type Action } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { TitleText } from '@/components/ui/TitleText';
+import { StatusMessage } from '@/components/ui/StatusMessage';
 import { radius, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
@@ -39,12 +38,7 @@ export function Dialog({
     <Overlay isVisible={isVisible} onClose={onClose} onDismiss={onDismiss} position="center">
       <View accessibilityViewIsModal style={styles.dialog}>
         <ScrollView bounces={false} contentContainerStyle={styles.texts}>
-          <TitleText variant="heading" align="center" role="heading">
-            {title}
-          </TitleText>
-          <AppText color="textSecondary" align="center">
-            {message}
-          </AppText>
+          <StatusMessage title={title} message={message} />
           {children}
         </ScrollView>
         <ButtonRow>
