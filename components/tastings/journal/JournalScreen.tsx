@@ -60,7 +60,7 @@ export function JournalScreen(): ReactElement {
         hasAddButton
         toolbar={
           hasTastings && (
-            <JournalToolbar tastings={tastings} filter={filter} onChangeFilter={setFilter} />
+            <JournalToolbar tastings={sortedTastings} filter={filter} onChangeFilter={setFilter} />
           )
         }
         data={matches}
