@@ -10,9 +10,7 @@
     {{end}}
   </header>
   {{if .Items}}
-    <ul class="entries">{{range .Items}}{{template "list-item-card" .}}{{end}}</ul>
-    {{if gt .PageCount 1}}{{template "pagination" .Pagination}}{{end}}
-    <p class="caption">{{t "listItems.readOnly"}}</p>
+    {{template "list-items" .}}
   {{else}}
     <section class="empty-state">
       <span class="icon-tile">{{template "icon" "humidor"}}</span>

@@ -5,9 +5,7 @@
 {{define "content"}}
   <header class="page-header"><h1>{{t "toTry.title"}}</h1></header>
   {{if .Items}}
-    <ul class="entries">{{range .Items}}{{template "list-item-card" .}}{{end}}</ul>
-    {{if gt .PageCount 1}}{{template "pagination" .Pagination}}{{end}}
-    <p class="caption">{{t "listItems.readOnly"}}</p>
+    {{template "list-items" .}}
   {{else}}
     <section class="empty-state">
       <span class="icon-tile">{{template "icon" "bookmark"}}</span>

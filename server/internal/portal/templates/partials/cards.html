@@ -16,6 +16,12 @@
   </a>
 {{end}}
 
+{{define "list-items"}}
+  <ul class="entries">{{range .Items}}{{template "list-item-card" .}}{{end}}</ul>
+  {{if gt .PageCount 1}}{{template "pagination" .Pagination}}{{end}}
+  <p class="caption">{{t "listItems.readOnly"}}</p>
+{{end}}
+
 {{define "list-item-card"}}
   <li class="card entry">
     <div class="picture band-{{getBandIndex .Brand}}">{{template "cigar"}}</div>
