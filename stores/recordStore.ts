@@ -84,7 +84,7 @@ export function createRecordStore<Item extends SyncedRecord>(
     });
   }
 
-  async function load(): Promise<void> {
+  async function loadRecords(): Promise<void> {
     const { records, failures } = await recordStorage.readRecords();
     unreadableIds = new Set(failures.map((failure) => failure.id));
     failures.forEach((failure) => crashReporter.reportError(failure.error));
@@ -111,7 +111,7 @@ export function createRecordStore<Item extends SyncedRecord>(
 
   return {
     ...store,
-    load,
+    load: loadRecords,
     getRecord: (id) => allRecords.get(id),
     getLiveRecord: (id) => liveRecords.get(id),
     getAllRecords: () => [...allRecords.values()],

@@ -49,7 +49,7 @@ export async function startHttpProcess(
 ): Promise<HttpProcess> {
   const child = spawn(command, args, { cwd: PROJECT_ROOT, ...options });
 
-  async function stop(signal?: NodeJS.Signals): Promise<void> {
+  async function stopProcess(signal?: NodeJS.Signals): Promise<void> {
     if (!isRunning(child)) return;
     child.kill(signal);
     await once(child, 'exit');
@@ -58,10 +58,10 @@ export async function startHttpProcess(
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await isHealthy(healthUrl))) {
     if (!isRunning(child) || Date.now() > deadline) {
-      await stop();
+      await stopProcess();
       throw new Error(`${path.basename(command)} did not answer at ${healthUrl}`);
     }
     await delay(POLL_INTERVAL_MS);
   }
-  return { process: child, stop };
+  return { process: child, stop: stopProcess };
 }
