@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import bundledCatalogue from '@/assets/catalogue.json';
-import { isRequestError } from '@/services/api/errors';
+import { reportUnexpectedError } from '@/services/api/errors';
 import type { Catalogue, CatalogueCigar } from '@/services/api/schema.gen';
 import { parseCatalogue } from '@/services/catalogue/catalogueSchema';
 import type { Services } from '@/services/services';
@@ -54,7 +54,7 @@ export function createCatalogueStore({ api, files, crashReporter }: Services): C
         if (catalogue.version > version) await files.writeDocument(CACHE_FILE_NAME, text);
         applyIfNewer(catalogue);
       } catch (error) {
-        if (!isRequestError(error)) crashReporter.reportError(error);
+        reportUnexpectedError(crashReporter, error);
       }
     },
   };

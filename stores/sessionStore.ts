@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { isRequestError } from '@/services/api/errors';
+import { reportUnexpectedError } from '@/services/api/errors';
 import type { SignInRequest, SignUpRequest, User, UserSession } from '@/services/api/schema.gen';
 import type { SessionClient } from '@/services/api/sessionClient';
 import type { Services } from '@/services/services';
@@ -97,7 +97,7 @@ export function createSessionStore(services: Services): SessionStore {
       await endSession({ hasExpired: false });
       // Not awaited: signing out works offline, and the token is already gone from this phone.
       session?.client.signOut().catch((error: unknown) => {
-        if (!isRequestError(error)) crashReporter.reportError(error);
+        reportUnexpectedError(crashReporter, error);
       });
     },
 

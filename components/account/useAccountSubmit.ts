@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import { describeAccountError, type FormFailure } from '@/services/account/accountFailures';
-import { isRequestError } from '@/services/api/errors';
+import { reportUnexpectedError } from '@/services/api/errors';
 
 interface AccountSubmit {
   submitForm: () => void;
@@ -37,7 +37,7 @@ export function useAccountSubmit<Values extends FieldValues>(
   }
 
   function handleError(error: unknown): void {
-    if (!isRequestError(error)) crashReporter.reportError(error);
+    reportUnexpectedError(crashReporter, error);
     const description = describeAccountError(error, t);
     if ('cause' in description) return showFailure(description);
 

@@ -1,3 +1,5 @@
+import type { CrashReporter } from '@/services/device/crashReporter';
+
 import type { ErrorCode } from './schema.gen';
 
 /** The server did not answer: the phone is offline, or the request timed out. */
@@ -21,6 +23,10 @@ export class ApiError extends Error {
 /** Whether `error` is an expected failure of a request, as opposed to a bug to report. */
 export function isRequestError(error: unknown): error is NetworkError | ApiError {
   return error instanceof NetworkError || error instanceof ApiError;
+}
+
+export function reportUnexpectedError(crashReporter: CrashReporter, error: unknown): void {
+  if (!isRequestError(error)) crashReporter.reportError(error);
 }
 
 export function hasErrorCode(error: unknown, code: ErrorCode): error is ApiError {

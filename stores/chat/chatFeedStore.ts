@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { isRequestError, NetworkError } from '@/services/api/errors';
+import { NetworkError, reportUnexpectedError } from '@/services/api/errors';
 import type { ChatMessage, ChatPage } from '@/services/api/schema.gen';
 import type { SessionClient } from '@/services/api/sessionClient';
 import { createPoller, type PollOutcome } from '@/services/chat/poller';
@@ -65,7 +65,7 @@ export function createChatFeedStore(
       onPolled(page);
       return since !== undefined && isFullPage(page) ? 'hasMore' : 'upToDate';
     } catch (error) {
-      if (!isRequestError(error)) crashReporter.reportError(error);
+      reportUnexpectedError(crashReporter, error);
       store.setState({ connection: error instanceof NetworkError ? 'offline' : 'serverError' });
       return 'failed';
     }
@@ -83,7 +83,7 @@ export function createChatFeedStore(
         history: getHistoryBefore(page),
       }));
     } catch (error) {
-      if (!isRequestError(error)) crashReporter.reportError(error);
+      reportUnexpectedError(crashReporter, error);
       store.setState({ history: 'failed' });
     }
   }

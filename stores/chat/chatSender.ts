@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { secondsToMilliseconds } from 'date-fns';
 import { delay } from 'es-toolkit';
 
-import { hasErrorCode, isRequestError } from '@/services/api/errors';
+import { hasErrorCode, reportUnexpectedError } from '@/services/api/errors';
 import type { ChatMessage } from '@/services/api/schema.gen';
 import type { SessionClient } from '@/services/api/sessionClient';
 import { markSendFailed, requeueFailedMessages, type UnsentMessage } from '@/services/chat/outbox';
@@ -47,7 +47,7 @@ export function createChatSender(
     if (hasErrorCode(error, 'rate_limited')) {
       return delay(secondsToMilliseconds(error.retryAfterSeconds ?? DEFAULT_RETRY_AFTER_SECONDS));
     }
-    if (!isRequestError(error)) crashReporter.reportError(error);
+    reportUnexpectedError(crashReporter, error);
     return account.update(({ outbox }) => ({ outbox: markSendFailed(outbox, messageId, error) }));
   }
 

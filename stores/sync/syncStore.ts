@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 
-import { isRequestError } from '@/services/api/errors';
+import { reportUnexpectedError } from '@/services/api/errors';
 import type { Services } from '@/services/services';
 import { createArchiveClient } from '@/services/sync/archiveClient';
 import {
@@ -91,7 +91,7 @@ export function createSyncStore(
       return { ...run.summary, status: 'completed' };
     } catch (error) {
       if (signal.aborted) return { ...run.summary, status: 'signedOut' };
-      if (!isRequestError(error)) crashReporter.reportError(error);
+      reportUnexpectedError(crashReporter, error);
       return { ...run.summary, status: classifyFailure(error) };
     }
   }
